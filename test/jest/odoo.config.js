@@ -1,0 +1,7 @@
+const { nodeProject } = require('./nodeProject');
+
+if (!process.env.ODOO_URL) {
+  throw new Error('test:odoo requires ODOO_URL, ODOO_DATABASE, ODOO_ADMIN_LOGIN and ODOO_ADMIN_PASSWORD');
+}
+
+module.exports = { ...nodeProject, testMatch: ['<rootDir>/test/contract/**/*.test.ts'], testTimeout: 300_000 };
