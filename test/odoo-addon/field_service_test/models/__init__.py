@@ -1,0 +1,1 @@
+from . import project_project, project_task, worksheet_template

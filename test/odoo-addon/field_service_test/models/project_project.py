@@ -1,0 +1,7 @@
+from odoo import fields, models
+
+
+class ProjectProject(models.Model):
+    _inherit = "project.project"
+
+    is_fsm = fields.Boolean("Field Service")
