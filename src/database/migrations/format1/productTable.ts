@@ -1,0 +1,3 @@
+export const PRODUCT_TABLE_STATEMENTS = [
+  'CREATE TABLE product (id INTEGER PRIMARY KEY, name TEXT NOT NULL, barcode TEXT, internalReference TEXT)',
+];

@@ -1,0 +1,22 @@
+import type { Note } from '../domain/note';
+import type { TaskId } from '../domain/task';
+import type { Database } from './Database';
+import { enqueueOperation } from './outbox/operations';
+import { addSyncStates, type WithSyncState } from './outbox/syncStates';
+
+/** Inserts `note` and queues its creation. */
+export async function insertNote(transaction: Database, note: Omit<Note, 'serverId'>): Promise<void> {
+  await transaction.insertInto('note').values(note).execute();
+  await enqueueOperation(transaction, { entityType: 'note', entityId: note.id, taskId: note.taskId }, 'create');
+}
+
+/** Lists the notes of a task, oldest first. */
+export async function listNotes(database: Database, taskId: TaskId): Promise<WithSyncState<Note>[]> {
+  const notes = await database
+    .selectFrom('note')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .orderBy('createdAt')
+    .execute();
+  return addSyncStates(database, { entityType: 'note', taskId }, notes);
+}

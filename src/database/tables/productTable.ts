@@ -1,0 +1,5 @@
+import type { Product } from '../../domain/product';
+
+export interface ProductTable {
+  product: Product;
+}

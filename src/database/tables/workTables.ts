@@ -1,0 +1,20 @@
+import type { Attachment } from '../../domain/attachment';
+import type { FieldValues } from '../../domain/field';
+import type { Note } from '../../domain/note';
+import type { PartLine, QuantityAttempt } from '../../domain/partLine';
+import type { StoredFile } from '../../domain/storedFile';
+import type { TaskId } from '../../domain/task';
+import type { TimeEntry } from '../../domain/timeEntry';
+import type { Signature, Worksheet, WorksheetRow } from '../../domain/worksheet/worksheet';
+import type { Json, SqliteBoolean } from './columnTypes';
+
+/** The technician's work. A row holds what the screens show: the server's values with the unsynced edits applied. */
+export interface WorkTables {
+  timeEntry: Omit<TimeEntry, 'isTravel' | 'isRunning'> & { isTravel: SqliteBoolean; isRunning: SqliteBoolean };
+  worksheet: Omit<Worksheet, 'values'> & { fieldValues: Json<FieldValues> };
+  worksheetRow: Omit<WorksheetRow, 'values'> & { fieldValues: Json<FieldValues> };
+  signature: { taskId: TaskId; content: Json<Signature> };
+  attachment: Omit<Attachment, 'file'> & { file: Json<StoredFile> };
+  note: Note;
+  partLine: Omit<PartLine, 'quantityAttempt'> & { quantityAttempt: Json<QuantityAttempt | null> };
+}

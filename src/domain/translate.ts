@@ -1,0 +1,2 @@
+/** Returns the text for a `namespace:key` of the i18n catalogue. Interpolated `values` are not escaped. */
+export type Translate = (key: string, values?: Record<string, string | number>) => string;

@@ -1,0 +1,5 @@
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  /** Returns a function that removes `listener`. */
+  addForegroundListener(listener: () => void): () => void;
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  playFeedback(feedbackType: 'tap' | 'success' | 'warning'): void;
+}
