@@ -1,0 +1,9 @@
+import type { Clock } from '../platform/Clock';
+
+export const clock: Clock = {
+  getTime: () => Date.now(),
+  setTimeout(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
