@@ -79,3 +79,7 @@ export function hasEntityType<Type extends EntityType>(
 export const isCreatedEntity = hasEntityType('timeEntry', 'note', 'attachment', 'worksheetRow');
 
 export const isEditableEntity = hasEntityType('task', 'worksheet', 'timeEntry', 'note', 'attachment', 'worksheetRow');
+
+export function isSameEntity(first: EntityReference, second: EntityReference): boolean {
+  return first.entityType === second.entityType && first.entityId === second.entityId;
+}

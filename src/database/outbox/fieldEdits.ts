@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { EditableEntityType, EntityReference, FieldEdit } from '../../domain/outbox';
+import type { TaskId } from '../../domain/task';
 import type { Database, Tables } from '../Database';
 import { decodeJson, encodeJson } from '../tables/columnTypes';
 
@@ -49,6 +50,17 @@ export async function findFieldEdit(
 ): Promise<FieldEdit | null> {
   const row = await selectFieldEdits(database, record).where('fieldKey', '=', fieldKey).executeTakeFirst();
   return row ? decodeFieldEdit(row) : null;
+}
+
+/** Lists the edits of every record of a task, oldest first. */
+export async function listTaskFieldEdits(database: Database, taskId: TaskId): Promise<FieldEdit[]> {
+  const rows = await database
+    .selectFrom('fieldEdit')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .orderBy(sql`rowid`)
+    .execute();
+  return rows.map(decodeFieldEdit);
 }
 
 /** Lists the edits that have a `conflict`, oldest first. */

@@ -1,4 +1,4 @@
-import type { EntityType, OutboxOperation, SyncState } from '../../domain/outbox';
+import { type EntityType, isSameEntity, type OutboxOperation, type SyncState } from '../../domain/outbox';
 import type { TaskId } from '../../domain/task';
 import type { Database } from '../Database';
 import { listConflicts } from './fieldEdits';
@@ -16,9 +16,7 @@ export async function listUnsyncedOperations(database: Database, taskId?: TaskId
   const conflicts = operations.length > 0 ? await listConflicts(database) : [];
   return operations.map((operation) => {
     if (operation.rejection) return { ...operation, syncState: 'rejected' };
-    const hasConflict = conflicts.some(
-      ({ entityType, entityId }) => entityType === operation.entityType && entityId === operation.entityId,
-    );
+    const hasConflict = conflicts.some((conflict) => isSameEntity(conflict, operation));
     return { ...operation, syncState: hasConflict ? 'conflict' : 'pending' };
   });
 }

@@ -26,5 +26,5 @@ export function isHtmlWithinLimits(html: string): boolean {
 
 /** Returns `null` for HTML past the limits. */
 export function parseHtml(html: string): Document | null {
-  return isHtmlWithinLimits(html) ? parseDocument(html) : null;
+  return isHtmlWithinLimits(html) ? parseDocument(html, { withStartIndices: true, withEndIndices: true }) : null;
 }

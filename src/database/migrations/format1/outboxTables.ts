@@ -27,6 +27,7 @@ export const OUTBOX_TABLE_STATEMENTS = [
     PRIMARY KEY (entityType, entityId, fieldKey),
     FOREIGN KEY (entityType, entityId) REFERENCES outboxOperation (entityType, entityId) ON DELETE CASCADE
   )`,
+  'CREATE INDEX fieldEditByTask ON fieldEdit (taskId)',
   `CREATE TABLE unansweredWrite (
     entityType TEXT NOT NULL,
     entityId TEXT NOT NULL,
