@@ -2,6 +2,13 @@ import type { TaskId } from './task';
 import type { TaskRecord } from './taskRecord';
 import type { Timestamp } from './time';
 
+export const MAX_NOTE_LENGTH = 10_000;
+
+export const INCOMPLETE_REASONS = ['noAccess', 'partsNeeded', 'signatureRefused', 'returnVisit'] as const;
+
+/** Why the technician cannot finish a task. */
+export type IncompleteReason = (typeof INCOMPLETE_REASONS)[number];
+
 /**
  * `comment` is typed by the technician. The app composes the others: why a task is `incomplete`, a `partLine` for
  * the office, and `orphanedAnswers` whose fields no longer exist.

@@ -1,0 +1,13 @@
+import { deleteUnsyncedRecord } from '../database/deleteUnsyncedRecord';
+import type { Note } from '../domain/note';
+import type { ActionContext } from './ActionContext';
+
+export async function deleteNote(
+  { database }: ActionContext,
+  { id, taskId }: Pick<Note, 'id' | 'taskId'>,
+): Promise<{ status: 'deleted' | 'alreadySynced' }> {
+  const isDeleted = await database
+    .transaction()
+    .execute((transaction) => deleteUnsyncedRecord(transaction, { entityType: 'note', entityId: id, taskId }));
+  return { status: isDeleted ? 'deleted' : 'alreadySynced' };
+}

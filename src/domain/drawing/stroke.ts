@@ -1,0 +1,34 @@
+import type { Size } from './size';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The positions of a finger from touch to release. */
+export interface Stroke {
+  color: string;
+  points: Point[];
+}
+
+export type Bounds = Point & Size;
+
+/** Returns the bounding box of `strokes`, which must contain a point. */
+export function getStrokeBounds(strokes: Stroke[]): Bounds {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of strokes.flatMap((stroke) => stroke.points)) {
+    [left, top, right, bottom] = [Math.min(left, x), Math.min(top, y), Math.max(right, x), Math.max(bottom, y)];
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns SVG path data that rounds each corner with a quadratic curve. One point gives a dot. */
+export function getStrokePath({ points }: Stroke): string {
+  return points
+    .map((point, index) => {
+      const nextPoint = points[index + 1] ?? point;
+      const curve = `Q${point.x} ${point.y} ${(point.x + nextPoint.x) / 2} ${(point.y + nextPoint.y) / 2}`;
+      return index === 0 ? `M${point.x} ${point.y}${curve}` : curve;
+    })
+    .join('');
+}
