@@ -6,6 +6,7 @@ import type { CrashReporter } from '../platform/CrashReporter';
 import type { CorePlatform, UiPlatform } from '../platform/Platform';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { appLifecycle } from './appLifecycle';
+import { GOOGLE_MAPS_API_KEY } from './buildConfiguration';
 import { camera } from './camera';
 import { clock } from './clock';
 import { createConnectivity } from './connectivity';
@@ -49,6 +50,6 @@ export function createNativeUiPlatform(): UiPlatform {
     filePicker,
     haptics,
     locationProvider,
-    mapProvider: createMapProvider(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
+    mapProvider: createMapProvider(GOOGLE_MAPS_API_KEY),
   };
 }
