@@ -20,6 +20,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     ...config,
     ios: { ...config.ios, bundleIdentifier: applicationId },
     android: { ...config.android, package: applicationId },
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
     plugins,
   };
 }
