@@ -3,7 +3,7 @@ import { MAX_NOTE_LENGTH } from '../domain/note';
 import type { TaskId } from '../domain/task';
 import type { ActionContext } from './ActionContext';
 
-export type AddNoteResult = { status: 'saved'; noteId: string } | { status: 'empty' | 'tooLong' };
+export type AddNoteResult = { outcome: 'saved'; noteId: string } | { outcome: 'empty' | 'tooLong' };
 
 export async function addNote(
   { clock, crypto, database }: ActionContext,
@@ -11,8 +11,8 @@ export async function addNote(
   typedText: string,
 ): Promise<AddNoteResult> {
   const text = typedText.trim();
-  if (text === '') return { status: 'empty' };
-  if (text.length > MAX_NOTE_LENGTH) return { status: 'tooLong' };
+  if (text === '') return { outcome: 'empty' };
+  if (text.length > MAX_NOTE_LENGTH) return { outcome: 'tooLong' };
 
   const id = crypto.createUuid();
   await database
@@ -20,5 +20,5 @@ export async function addNote(
     .execute((transaction) =>
       insertNote(transaction, { id, taskId, kind: 'comment', text, createdAt: clock.getTime() }),
     );
-  return { status: 'saved', noteId: id };
+  return { outcome: 'saved', noteId: id };
 }

@@ -1,36 +1,40 @@
 import { insertAttachment } from '../database/attachments';
-import type { PhotoTag } from '../domain/attachment';
 import { formatFileTimestamp } from '../domain/formatFileTimestamp';
-import type { TaskId } from '../domain/task';
+import type { PhotoTarget } from '../domain/photo';
 import type { ActionContext } from './ActionContext';
 import { compressImage } from './compressImage';
 import { storeTaskFile } from './storeTaskFile';
 
-export interface NewPhoto {
-  taskId: TaskId;
-  tag: PhotoTag;
-  /** The source image, which is no longer needed afterwards. */
-  uri: string;
+interface NewPhoto extends PhotoTarget {
   caption?: string | null;
 }
 
-export type AddPhotoResult = { status: 'saved'; photoId: string } | { status: 'tooLarge' };
+export type AddPhotoResult = { outcome: 'saved'; photoId: string } | { outcome: 'tooLarge' };
 
+/** Compresses the image at `uri` and attaches it to a task. The source is not needed afterwards. */
 export async function addPhoto(
   context: ActionContext,
-  { taskId, tag, uri, caption = null }: NewPhoto,
+  { uri, ...photo }: NewPhoto & { uri: string },
 ): Promise<AddPhotoResult> {
-  const { clock, crypto, database, translate } = context;
   const image = await compressImage(context, uri);
-  if (image.status === 'tooLarge') return image;
+  if (image.outcome === 'tooLarge') return image;
+  return { outcome: 'saved', photoId: await addCompressedPhoto(context, photo, image.bytes) };
+}
 
+/** Attaches a JPEG that is already within the photo limits, and returns the photo's id. */
+export async function addCompressedPhoto(
+  context: ActionContext,
+  { taskId, tag, caption = null }: NewPhoto,
+  bytes: Uint8Array,
+): Promise<string> {
+  const { clock, crypto, database, translate } = context;
+  const id = crypto.createUuid();
   const createdAt = clock.getTime();
   // An Odoo attachment has no tag, so the office reads it in the file name.
   const fileName = `${translate(`photos:tags.${tag}`)} ${formatFileTimestamp(createdAt)}.jpg`;
-  const file = await storeTaskFile(context, taskId, { bytes: image.bytes, fileName, mimeType: 'image/jpeg' });
-  const id = crypto.createUuid();
+  const file = await storeTaskFile(context, taskId, { bytes, fileName, mimeType: 'image/jpeg' });
   await database
     .transaction()
     .execute((transaction) => insertAttachment(transaction, { id, taskId, kind: tag, file, caption, createdAt }));
-  return { status: 'saved', photoId: id };
+  return id;
 }

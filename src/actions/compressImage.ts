@@ -2,7 +2,7 @@ import { limitLongEdge } from '../domain/drawing/size';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE, PHOTO_QUALITY } from '../domain/photo';
 import type { ActionContext } from './ActionContext';
 
-export type CompressionResult = { status: 'compressed'; bytes: Uint8Array } | { status: 'tooLarge' };
+export type CompressionResult = { outcome: 'compressed'; bytes: Uint8Array } | { outcome: 'tooLarge' };
 
 /** Encodes the image at `uri` as an upright JPEG within the photo limits. Rejects when `uri` is not an image. */
 export async function compressImage({ imageProcessor }: ActionContext, uri: string): Promise<CompressionResult> {
@@ -10,5 +10,5 @@ export async function compressImage({ imageProcessor }: ActionContext, uri: stri
     getTargetSize: (size) => limitLongEdge(size, MAX_PHOTO_EDGE),
     quality: PHOTO_QUALITY,
   });
-  return bytes.length > MAX_PHOTO_BYTES ? { status: 'tooLarge' } : { status: 'compressed', bytes };
+  return bytes.length > MAX_PHOTO_BYTES ? { outcome: 'tooLarge' } : { outcome: 'compressed', bytes };
 }

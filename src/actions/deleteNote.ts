@@ -5,9 +5,9 @@ import type { ActionContext } from './ActionContext';
 export async function deleteNote(
   { database }: ActionContext,
   { id, taskId }: Pick<Note, 'id' | 'taskId'>,
-): Promise<{ status: 'deleted' | 'alreadySynced' }> {
+): Promise<{ outcome: 'deleted' | 'alreadySynced' }> {
   const isDeleted = await database
     .transaction()
     .execute((transaction) => deleteUnsyncedRecord(transaction, { entityType: 'note', entityId: id, taskId }));
-  return { status: isDeleted ? 'deleted' : 'alreadySynced' };
+  return { outcome: isDeleted ? 'deleted' : 'alreadySynced' };
 }

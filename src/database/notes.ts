@@ -1,4 +1,4 @@
-import type { Note } from '../domain/note';
+import type { Message, Note } from '../domain/note';
 import type { TaskId } from '../domain/task';
 import type { Database } from './Database';
 import { enqueueOperation } from './outbox/operations';
@@ -19,4 +19,20 @@ export async function listNotes(database: Database, taskId: TaskId): Promise<Wit
     .orderBy('createdAt')
     .execute();
   return addSyncStates(database, { entityType: 'note', taskId }, notes);
+}
+
+/** Lists the messages of a task that were not written on this phone, oldest first. */
+export async function listTaskMessages(database: Database, taskId: TaskId): Promise<Message[]> {
+  const ownMessageIds = database
+    .selectFrom('note')
+    .select('serverId')
+    .where('note.taskId', '=', taskId)
+    .where('serverId', 'is not', null);
+  return database
+    .selectFrom('message')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .where('id', 'not in', ownMessageIds)
+    .orderBy('createdAt')
+    .execute();
 }

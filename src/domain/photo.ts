@@ -1,4 +1,6 @@
-import type { Attachment, PhotoTag } from './attachment';
+import type { Attachment, DownloadState, PhotoTag, TaskDocument } from './attachment';
+import type { SyncState } from './outbox';
+import type { TaskId } from './task';
 
 export const PHOTO_TAGS: PhotoTag[] = ['found', 'fitted'];
 
@@ -6,6 +8,27 @@ export const MAX_PHOTO_EDGE = 1600;
 export const MAX_PHOTO_BYTES = 5_000_000;
 export const PHOTO_QUALITY = 0.7;
 export const MAX_CAPTION_LENGTH = 500;
+
+/** Where a new photo is stored. */
+export interface PhotoTarget {
+  taskId: TaskId;
+  tag: PhotoTag;
+}
+
+export interface PhonePhoto extends Attachment {
+  origin: 'phone';
+  kind: PhotoTag;
+  syncState: SyncState;
+}
+
+/** An image that the office or a colleague attached. It is read-only. */
+export interface ServerPhoto extends Omit<TaskDocument, 'id'> {
+  origin: 'server';
+  id: string;
+  downloadState: DownloadState;
+}
+
+export type Photo = PhonePhoto | ServerPhoto;
 
 export function isPhoto<Item extends Attachment>(attachment: Item): attachment is Item & { kind: PhotoTag } {
   return attachment.kind === 'found' || attachment.kind === 'fitted';

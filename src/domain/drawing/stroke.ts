@@ -8,10 +8,17 @@ export interface Point {
 /** The positions of a finger from touch to release. */
 export interface Stroke {
   color: string;
+  width: number;
   points: Point[];
 }
 
 export type Bounds = Point & Size;
+
+export function extendLastStroke(strokes: Stroke[], point: Point): Stroke[] {
+  return strokes.map((stroke, index) =>
+    index === strokes.length - 1 ? { ...stroke, points: [...stroke.points, point] } : stroke,
+  );
+}
 
 /** Returns the bounding box of `strokes`, which must contain a point. */
 export function getStrokeBounds(strokes: Stroke[]): Bounds {
