@@ -41,6 +41,7 @@ export function createFakeClock(startTime: Timestamp): FakeClock {
 
   return {
     getTime: () => bootTime + uptimeMs,
+    getUptime: () => uptimeMs,
     setTimeout(callback, delayMs) {
       const timer = { dueUptimeMs: uptimeMs + Math.max(delayMs, 0), callback };
       timers.add(timer);

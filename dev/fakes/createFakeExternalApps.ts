@@ -1,10 +1,11 @@
-import type { ExternalApps } from '../../src/platform/ExternalApps';
+import type { ExternalApps, ExternalFile } from '../../src/platform/ExternalApps';
 
 export interface FakeExternalApps extends ExternalApps {
   openedUrls: string[];
   navigationDestinations: string[];
   hasOpenedAppSettings: boolean;
-  sharedFiles: Parameters<ExternalApps['shareFile']>[0][];
+  openedFiles: ExternalFile[];
+  sharedFiles: ExternalFile[];
 }
 
 export function createFakeExternalApps(): FakeExternalApps {
@@ -12,6 +13,7 @@ export function createFakeExternalApps(): FakeExternalApps {
     openedUrls: [],
     navigationDestinations: [],
     hasOpenedAppSettings: false,
+    openedFiles: [],
     sharedFiles: [],
     async openUrl(url) {
       externalApps.openedUrls.push(url);
@@ -21,6 +23,9 @@ export function createFakeExternalApps(): FakeExternalApps {
     },
     async openAppSettings() {
       externalApps.hasOpenedAppSettings = true;
+    },
+    async openFile(file) {
+      externalApps.openedFiles.push(file);
     },
     async shareFile(file) {
       externalApps.sharedFiles.push(file);
