@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook, SPACING } from '../theme/theme';
+import { ActionBar } from './ActionBar';
+import { MAX_HEADER_FONT_SCALE } from './Header';
+import { Text } from './Text';
+import { Toast } from './Toast';
+
+const MAX_DIALOG_WIDTH = 560;
+
+interface DialogProps {
+  title: string;
+  /** The buttons at the bottom. One of them must close the dialog. */
+  actions: ReactNode;
+  /** Called by the Android back button and by the screen reader's escape gesture. */
+  onClose: () => void;
+  /** `false` gives the dialog the full height, for content that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A modal panel at the bottom edge, within reach of the thumb. It is open while it is mounted. */
+export function Dialog({ title, actions, onClose, isScrollable = true, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, !isScrollable && styles.fullHeight, { marginTop: insets.top + SPACING.lg }]}
+        >
+          <View style={styles.titleBar}>
+            <Text role="heading" variant="title" color="bezelText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {title}
+            </Text>
+          </View>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fullHeight}>{children}</View>
+          )}
+          <Toast showsErrorsOnly />
+          <ActionBar>{actions}</ActionBar>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  panel: { flexShrink: 1, width: '100%', maxWidth: MAX_DIALOG_WIDTH, backgroundColor: colors.background },
+  fullHeight: { flex: 1 },
+  titleBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, backgroundColor: colors.bezel },
+  content: { gap: SPACING.md, padding: SPACING.lg },
+}));

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, View } from 'react-native';
+
+import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface PressableFieldProps extends FieldProps {
+  /** Empty while the field has no value. */
+  valueText: string;
+  placeholder?: string;
+  icon: IconName;
+  onPress: () => void;
+  onClear?: () => void;
+}
+
+/** A field that shows its value and opens a picker to change it. */
+export function PressableField({
+  valueText,
+  placeholder,
+  icon,
+  onPress,
+  onClear,
+  ...fieldProps
+}: PressableFieldProps): ReactElement {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const { t } = useTranslation();
+  const { label, error, isDisabled } = fieldProps;
+  const hasValue = valueText !== '';
+
+  return (
+    <FieldFrame {...fieldProps}>
+      <View style={[fieldStyles.box, !!error && fieldStyles.invalid, isDisabled && fieldStyles.disabled]}>
+        <Pressable
+          role="button"
+          aria-label={label}
+          accessibilityValue={{ text: valueText }}
+          disabled={isDisabled}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        >
+          <Icon name={icon} color="secondaryText" />
+          <Text color={hasValue ? 'text' : 'placeholder'}>{valueText || placeholder || t('common:choose')}</Text>
+        </Pressable>
+        {onClear && hasValue && !isDisabled && (
+          <IconButton icon="close" label={t('common:clearField', { label })} onPress={onClear} />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.target,
+    padding: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+import type { Tone } from '../components/Notice';
+
+export type ShowToast = (message: string, tone?: Tone) => void;
+
+export const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a short message above the action bar. An `error` stays until it is dismissed. */
+export function useToast(): ShowToast {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider');
+  return showToast;
+}
