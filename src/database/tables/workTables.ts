@@ -1,7 +1,7 @@
 import type { Attachment } from '../../domain/attachment';
 import type { FieldValues } from '../../domain/field';
 import type { Note } from '../../domain/note';
-import type { PartLine, QuantityAttempt } from '../../domain/partLine';
+import type { PartLine, PartLineValues, QuantityAttempt } from '../../domain/partLine';
 import type { StoredFile } from '../../domain/storedFile';
 import type { TaskId } from '../../domain/task';
 import type { TimeEntry } from '../../domain/timeEntry';
@@ -16,5 +16,10 @@ export interface WorkTables {
   signature: { taskId: TaskId; content: Json<Signature> };
   attachment: Omit<Attachment, 'file'> & { file: Json<StoredFile> };
   note: Note;
-  partLine: Omit<PartLine, 'quantityAttempt'> & { quantityAttempt: Json<QuantityAttempt | null> };
+  partLine: Omit<PartLine, 'pushedValues' | 'quantityAttempt'> & {
+    pushedValues: Json<PartLineValues | null>;
+    quantityAttempt: Json<QuantityAttempt | null>;
+  };
+  /** Products of which the phone cannot tell what it has put, or may still put, on a task's sales order. */
+  uncertainOrderQuantity: { taskId: TaskId; productId: number };
 }

@@ -61,10 +61,16 @@ export const WORK_TABLE_STATEMENTS = [
     serial TEXT,
     quantity REAL NOT NULL,
     route TEXT,
+    pushedValues TEXT NOT NULL,
     orderedQuantity REAL NOT NULL,
     quantityAttempt TEXT NOT NULL,
     noteId TEXT,
     createdAt INTEGER NOT NULL
   )`,
   'CREATE INDEX partLineByTask ON partLine (taskId)',
+  `CREATE TABLE uncertainOrderQuantity (
+    taskId TEXT NOT NULL REFERENCES task ON DELETE CASCADE,
+    productId INTEGER NOT NULL,
+    PRIMARY KEY (taskId, productId)
+  )`,
 ];
