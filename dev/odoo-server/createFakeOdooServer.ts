@@ -1,0 +1,87 @@
+import { ADMINISTRATOR_USER_ID, TECHNICIAN_CREDENTIALS } from './accounts';
+import { computeTotpCode } from './http/computeTotpCode';
+import { createFetch, type InProcessFetch } from './http/createFetch';
+import { createSessionStore } from './http/createSessionStore';
+import type { HttpRequest, HttpResponse } from './http/HttpMessage';
+import type { HostingOptions } from './http/RequestContext';
+import { routeRequest } from './http/routeRequest';
+import { installAttachments } from './modules/attachment';
+import { installBase } from './modules/base';
+import { installCustomModels } from './modules/customModels';
+import { installMail } from './modules/mail';
+import { installProducts } from './modules/product';
+import { installProject } from './modules/project';
+import { installSalesOrderRoute } from './modules/salesOrder';
+import { installTimesheets } from './modules/timesheet';
+import { createOffice } from './office/createOffice';
+import type { Office } from './office/Office';
+import { taskVariant } from './office/taskVariant';
+import { runTransaction, type Environment, type Registry } from './orm/Environment';
+
+const VARIANTS = { task: taskVariant, none: { ...taskVariant, install: () => undefined } };
+
+export interface FakeOdooOptions extends HostingOptions {
+  /** The server's clock, in milliseconds since the epoch. */
+  getTime(): number;
+  /** The Field Service module that is installed. The default is `task`. */
+  variant?: keyof typeof VARIANTS;
+  hasSalesOrderRoute?: boolean;
+  /** Whether technicians can read `stock.lot`. The default is `hasSampleData`. */
+  canReadEquipment?: boolean;
+  /** Adds a heating technician's week around `getTime()`. It needs the `task` variant. */
+  hasSampleData?: boolean;
+}
+
+export interface FakeOdooServer {
+  credentials: typeof TECHNICIAN_CREDENTIALS;
+  office: Office;
+  fetch: InProcessFetch;
+  handleRequest(request: HttpRequest): HttpResponse;
+  expireSessions(): void;
+  getTotpCode(userId: number): string;
+}
+
+function installModules(environment: Environment, options: FakeOdooOptions): void {
+  installBase(environment);
+  installAttachments(environment);
+  installCustomModels(environment);
+  installMail(environment);
+  installProducts(environment, options.canReadEquipment ?? options.hasSampleData ?? false);
+  installProject(environment);
+  installTimesheets(environment);
+  VARIANTS[options.variant ?? 'task'].install(environment);
+  if (options.hasSalesOrderRoute) installSalesOrderRoute(environment);
+}
+
+/** Creates an in-memory Odoo with the routes and models that the app uses. It is deterministic. */
+export function createFakeOdooServer(options: FakeOdooOptions): FakeOdooServer {
+  const { getTime } = options;
+  const registry: Registry = { getTime, models: new Map(), externalIds: new Map(), writeListeners: new Set() };
+  const sessionStore = createSessionStore(getTime);
+  runTransaction(registry, ADMINISTRATOR_USER_ID, (environment) => installModules(environment, options));
+
+  const office = createOffice(registry, VARIANTS[options.variant ?? 'task']);
+  office.createUser({ login: 'admin', name: 'Dana Dispatcher' });
+  office.createUser({ login: TECHNICIAN_CREDENTIALS.login, name: 'Tess Technician' });
+  office.createUser({ login: 'colleague', name: 'Colin Colleague' });
+
+  function handleRequest(request: HttpRequest): HttpResponse {
+    const session = sessionStore.openSession(request.cookie);
+    const response = routeRequest({ ...options, registry, sessionStore, session }, request);
+    const sessionCookie = `session_id=${session.id}`;
+    if (!request.cookie.split(/;\s*/).includes(sessionCookie)) {
+      response.headers['set-cookie'] = `${sessionCookie}; Max-Age=604800; HttpOnly; Path=/`;
+    }
+    response.headers.date = new Date(getTime()).toUTCString();
+    return response;
+  }
+
+  return {
+    credentials: TECHNICIAN_CREDENTIALS,
+    office,
+    fetch: createFetch(handleRequest),
+    handleRequest,
+    expireSessions: sessionStore.expireSessions,
+    getTotpCode: (userId) => computeTotpCode(String(office.getRecord('res.users', userId).totp_secret), getTime()),
+  };
+}
