@@ -78,8 +78,14 @@ export function hasEntityType<Type extends EntityType>(
 
 export const isCreatedEntity = hasEntityType('timeEntry', 'note', 'attachment', 'worksheetRow');
 
+export const isAnswerEntity = hasEntityType('worksheet', 'worksheetRow');
+
 export const isEditableEntity = hasEntityType('task', 'worksheet', 'timeEntry', 'note', 'attachment', 'worksheetRow');
 
 export function isSameEntity(first: EntityReference, second: EntityReference): boolean {
   return first.entityType === second.entityType && first.entityId === second.entityId;
+}
+
+export function isUpload({ entityType, operationType }: OutboxOperation): boolean {
+  return entityType === 'attachment' && operationType === 'create';
 }

@@ -24,7 +24,8 @@ export async function editRecord(
   if (isEqual(baseValue, localValue)) return;
   await writeLocalValues(transaction, reference, { [field.key]: localValue });
   await enqueueOperation(transaction, reference, 'update');
-  if (await isUnsentCreate(transaction, reference)) return;
+  // An unsent create will carry the new value, except that of a worksheet row, which cannot carry every type.
+  if (reference.entityType !== 'worksheetRow' && (await isUnsentCreate(transaction, reference))) return;
 
   const earlierEdit = await findFieldEdit(transaction, reference, field.key);
   const edit: FieldEdit = {

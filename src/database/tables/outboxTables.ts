@@ -1,13 +1,7 @@
 import type { Generated } from 'kysely';
 
 import type { FieldDefinition, FieldValue } from '../../domain/field';
-import type {
-  CreatedEntityType,
-  EditableEntityType,
-  EntityReference,
-  OperationType,
-  Rejection,
-} from '../../domain/outbox';
+import type { EditableEntityType, EntityReference, OperationType, Rejection } from '../../domain/outbox';
 import type { Timestamp } from '../../domain/time';
 import type { Json } from './columnTypes';
 
@@ -36,5 +30,5 @@ export interface OutboxTables {
   /** Writes that got no response and were never seen on the server, so they can still commit. */
   unansweredWrite: FieldReferenceRow & { attemptedValues: Json<FieldValue[]>; confirmedValue: Json<FieldValue> };
   /** Creates that got no response, so they can still commit. `deletedAt` is set once the record is deleted. */
-  unansweredCreate: { entityType: CreatedEntityType; entityId: string; taskId: string; deletedAt: Timestamp | null };
+  unansweredCreate: { entityId: string; taskId: string; deletedAt: Timestamp | null };
 }

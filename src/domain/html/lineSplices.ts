@@ -1,4 +1,4 @@
-import type { ChildNode, Element } from 'domhandler';
+import { type ChildNode, type Element, isTag } from 'domhandler';
 import { existsOne, textContent } from 'domutils';
 import { escapeUTF8 } from 'entities';
 
@@ -14,6 +14,12 @@ export interface Splice {
 /** A block that can be added or removed without changing a structure around it, unlike a table cell. */
 function isParagraph(block: Element | null): block is Element {
   return block !== null && /^(p|li|h[1-6])$/.test(block.name) && !existsOne(isBlockElement, block.children);
+}
+
+/** Whether inline content precedes `node`, so that removing `node` could join two lines. */
+function followsInlineContent({ prev }: ChildNode): boolean {
+  if (!prev) return false;
+  return isTag(prev) ? !isBlockElement(prev) : textContent(prev).trim() !== '' || followsInlineContent(prev);
 }
 
 function replaceNode(node: ChildNode, source: string): Splice {
@@ -47,11 +53,12 @@ export function insertLinesAfter({ block, lineBreak, segments }: HtmlLine, texts
 /** Removes the line's text, and its paragraph if that holds nothing else. */
 export function removeLine({ block, lineBreak, segments }: HtmlLine): Splice[] {
   const textNodes = segments.map((segment) => segment.node);
-  const isOnlyContent =
+  const isBlockRemovable =
     isParagraph(block) &&
+    !followsInlineContent(block) &&
     textContent(block) === textContent(textNodes) &&
     !existsOne((element) => element.children.length === 0 && element !== lineBreak, block.children);
-  const nodes = isOnlyContent ? [block] : [...textNodes, ...(lineBreak ? [lineBreak] : [])];
+  const nodes = isBlockRemovable ? [block] : [...textNodes, ...(lineBreak ? [lineBreak] : [])];
   return nodes.map((node) => replaceNode(node, ''));
 }
 

@@ -5,7 +5,7 @@ import { areValuesEquivalent } from './areValuesEquivalent';
 /** `acknowledge`: there is nothing to send, and the server's value stands. */
 export type MergeDecision = 'acknowledge' | 'send' | 'conflict';
 
-export type FieldVersions = Pick<FieldEdit, 'field' | 'baseValue' | 'localValue' | 'attemptedValues'>;
+type FieldVersions = Pick<FieldEdit, 'field' | 'baseValue' | 'localValue' | 'attemptedValues'>;
 
 /** The three-way merge of one field, for every record type. */
 export function mergeField(
@@ -15,10 +15,4 @@ export function mergeField(
   const matchesServer = (value: FieldValue): boolean => areValuesEquivalent(field, value, serverValue);
   if (matchesServer(localValue)) return 'acknowledge';
   return [baseValue, ...attemptedValues].some(matchesServer) ? 'send' : 'conflict';
-}
-
-/** Returns `attemptedValues` without one attempt of `value`, whose request is known to have ended. */
-export function removeAttemptedValue({ field, attemptedValues }: FieldVersions, value: FieldValue): FieldValue[] {
-  const removedIndex = attemptedValues.findIndex((attemptedValue) => areValuesEquivalent(field, attemptedValue, value));
-  return attemptedValues.filter((_, index) => index !== removedIndex);
 }

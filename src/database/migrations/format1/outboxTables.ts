@@ -40,7 +40,6 @@ export const OUTBOX_TABLE_STATEMENTS = [
   )`,
   `CREATE TABLE unansweredCreate (
     entityId TEXT PRIMARY KEY,
-    entityType TEXT NOT NULL,
     taskId TEXT NOT NULL REFERENCES task ON DELETE CASCADE,
     deletedAt INTEGER
   )`,

@@ -1,0 +1,88 @@
+import { pick } from 'es-toolkit';
+
+import type { Database } from '../../database/Database';
+import { deleteFieldEdit, listFieldEdits } from '../../database/outbox/fieldEdits';
+import {
+  deleteLocalRecord,
+  findLocalRecord,
+  getLocalRecord,
+  setServerId,
+  writeLocalValues,
+} from '../../database/outbox/localRecords';
+import { findOperation } from '../../database/outbox/operations';
+import { insertUnansweredCreate, markUnansweredCreateDeleted } from '../../database/outbox/unansweredCreates';
+import type { FieldDefinition, FieldValues } from '../../domain/field';
+import { mergeField } from '../../domain/merge/mergeField';
+import type { CreatedEntityType, OutboxOperation } from '../../domain/outbox';
+import { RejectedError } from '../../odoo/OdooError';
+import type { RecordCollection, ServerRecord } from '../../odoo/ServerRecord';
+import type { SyncContext } from '../SyncContext';
+
+type DeleteOperation = OutboxOperation<CreatedEntityType>;
+
+/** The server records of one entity type, and the fields in which a colleague's change stops a deletion. */
+export interface PushedCollection {
+  collection: RecordCollection;
+  comparedFields: FieldDefinition[];
+}
+
+/** Deletes a record on the server if it exists there, and then its tombstone. */
+export async function pushDelete(
+  { database, gateway, clock }: SyncContext,
+  { collection, comparedFields }: PushedCollection,
+  operation: DeleteOperation,
+): Promise<void> {
+  const localRecord = await findLocalRecord(database, operation);
+  if (!localRecord) return;
+  if (localRecord.serverId === null) await insertUnansweredCreate(database, operation);
+  const serverId = localRecord.serverId ?? (await gateway.findCreatedRecord(operation.entityId))?.serverId;
+  const record = serverId === undefined ? null : await collection.openRecord(operation.taskId, serverId);
+  if ((await findOperation(database, operation))?.operationType !== 'delete') return;
+
+  if (record && (await hasUnseenChange(database, operation, comparedFields, record.values))) {
+    await storeServerRecord(database, operation, comparedFields, record);
+    throw new RejectedError({ reason: 'changedOnServer' });
+  }
+  await record?.deleteRecord();
+  await database.transaction().execute(async (transaction) => {
+    await markUnansweredCreateDeleted(transaction, operation.entityId, clock.getTime());
+    await deleteLocalRecord(transaction, operation);
+  });
+}
+
+async function hasUnseenChange(
+  database: Database,
+  operation: DeleteOperation,
+  fields: FieldDefinition[],
+  serverValues: FieldValues,
+): Promise<boolean> {
+  const { values } = await getLocalRecord(database, operation);
+  const edits = await listFieldEdits(database, operation);
+  return fields.some((field) => {
+    const localValue = values[field.key] ?? null;
+    const uneditedVersions = { field, baseValue: localValue, localValue, attemptedValues: [] };
+    const versions = edits.find((edit) => edit.field.key === field.key) ?? uneditedVersions;
+    return mergeField(versions, serverValues[field.key] ?? null) === 'conflict';
+  });
+}
+
+/** Makes the tombstone equal to the server's record, so that the technician sees the change and a retry passes. */
+async function storeServerRecord(
+  database: Database,
+  operation: DeleteOperation,
+  fields: FieldDefinition[],
+  { serverId, values }: ServerRecord,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    for (const edit of await listFieldEdits(transaction, operation)) await deleteFieldEdit(transaction, edit);
+    await writeLocalValues(
+      transaction,
+      operation,
+      pick(
+        values,
+        fields.map((field) => field.key),
+      ),
+    );
+    await setServerId(transaction, operation, serverId);
+  });
+}

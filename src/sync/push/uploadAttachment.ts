@@ -1,0 +1,39 @@
+import { findLocalRecord, setServerId } from '../../database/outbox/localRecords';
+import { areValuesEquivalent } from '../../domain/merge/areValuesEquivalent';
+import type { OutboxOperation } from '../../domain/outbox';
+import { RECORD_FIELDS } from '../../domain/recordFields';
+import { getFilePath, type StoredFile } from '../../domain/storedFile';
+import { RejectedError } from '../../odoo/OdooError';
+import { acknowledgeCreates, sendCreates, storeServerId } from './pushCreates';
+import type { PushRun } from './PushRun';
+
+/** Gives the attachment its `serverId`. After a lost response it looks the record up before it sends the file again. */
+export async function uploadAttachment(run: PushRun, operation: OutboxOperation<'attachment'>): Promise<void> {
+  const { database, fileStore, gateway } = run;
+  const attachment = await findLocalRecord(database, operation);
+  if (!attachment || attachment.serverId !== null) return;
+
+  const earlierUpload = operation.attemptCount > 0 ? await gateway.findCreatedRecord(operation.entityId) : null;
+  if (earlierUpload) return storeServerId(database, operation, earlierUpload.serverId);
+
+  const filePath = getFilePath(operation.taskId, attachment.values.file as StoredFile);
+  if (!(await fileStore.hasFile(filePath))) throw new RejectedError({ reason: 'fileMissing' });
+  await sendCreates(run, gateway.attachments, [operation]);
+}
+
+/** Ends the upload if the server stored the same bytes. A damaged copy is deleted, so that a retry uploads again. */
+export async function confirmAttachment(
+  { database, gateway }: PushRun,
+  operation: OutboxOperation<'attachment'>,
+): Promise<void> {
+  const attachment = await findLocalRecord(database, operation);
+  if (!attachment || attachment.serverId === null) return;
+
+  const record = await gateway.attachments.openRecord(operation.taskId, attachment.serverId);
+  if (areValuesEquivalent(RECORD_FIELDS.attachment.file, record?.values.file ?? null, attachment.values.file ?? null)) {
+    return acknowledgeCreates(database, [operation]);
+  }
+  await record?.deleteRecord();
+  await setServerId(database, operation, null);
+  throw new RejectedError({ reason: 'notConfirmed' });
+}
