@@ -20,8 +20,8 @@ export interface NewRecord {
 /** The server records of one entity type. */
 export interface RecordCollection {
   /**
-   * Creates all of `records` or none, in one request, and returns their ids in order. A replay returns the existing
-   * record and ignores its `values`. It may leave out values that only `updateRecord` can send safely.
+   * Creates `records` and returns their ids in order. A replay returns the existing record and ignores its `values`.
+   * One request creates all or none, and only worksheet rows that differ in a selection take more than one.
    */
   createRecords(records: NewRecord[]): Promise<number[]>;
   /** Returns `null` when the record was deleted. */

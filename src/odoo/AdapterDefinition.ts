@@ -1,0 +1,19 @@
+import type { ServerProfile } from '../domain/account';
+import type { GatewayContext } from './GatewayContext';
+import type { FieldServiceAdapter } from './OdooGateway';
+import type { Domain } from './orm/searchRecords';
+
+/** Field names by model. */
+export type ModelFields = ServerProfile['modelFields'];
+
+/** How to recognize one of Odoo's job models, and how to work with it. */
+export interface AdapterDefinition {
+  taskModel: string;
+  /** The fields whose presence the probe records, for `detectCapabilities` and `hasField`. */
+  probedFields: ModelFields;
+  /** Returns `null` when `taskModel` holds no Field Service jobs on this server. */
+  detectCapabilities(modelFields: ModelFields): Pick<ServerProfile, 'editableTaskFields' | 'hasSalesOrderRoute'> | null;
+  /** Selects the jobs of a user. */
+  getAssignmentDomain(userId: number): Domain;
+  createAdapter(context: GatewayContext): FieldServiceAdapter;
+}

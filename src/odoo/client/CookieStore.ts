@@ -1,0 +1,16 @@
+/** Holds the value of Odoo's `session_id` cookie. The client reads it for every request. */
+export interface CookieStore {
+  getSessionId(): Promise<string | null>;
+  setSessionId(sessionId: string): Promise<void>;
+}
+
+/** Returns a store for a session that is not persisted, such as one whose sign-in is not complete. */
+export function createMemoryCookieStore(): CookieStore {
+  let storedSessionId: string | null = null;
+  return {
+    getSessionId: async () => storedSessionId,
+    setSessionId: async (sessionId) => {
+      storedSessionId = sessionId;
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { OdooClient } from '../client/OdooClient';
+import { catchExceptions, VALUE_ERROR } from '../client/rpcErrors';
+import { RejectedError, RetryableError } from '../OdooError';
+import type { ServerRecord } from '../ServerRecord';
+import { callMethod, type MethodCall } from './callMethod';
+import { deleteRecord, KEEP_IMAGES_UNCHANGED } from './writeRecord';
+
+/** Odoo never deletes the records of this pseudo-module in an upgrade. */
+const EXTERNAL_ID_MODULE = '__import__';
+
+/** Without `mode` and `noupdate` a replay overwrites later edits. Without `tz` datetimes are read as local time. */
+const CREATE_ONLY = { mode: 'update', noupdate: true, tz: 'UTC' };
+
+/** `load` reports PostgreSQL's errors as text. These occur when an earlier attempt is still running. */
+const TRANSIENT_MESSAGE_PATTERN = /could not serialize access|deadlock detected|could not obtain lock/;
+
+export interface LoadRow {
+  /** A local UUID, or another key that is the same in every attempt to create this record. */
+  id: string;
+  /** Import cells by column. The column `<field>/.id` takes a record id, and `<field>/id` an external id. */
+  cells: Record<string, string | number | false>;
+}
+
+function getExternalName(id: string): string {
+  return `field_service_${id.replace(/\W/g, '_')}`;
+}
+
+/** Creates all of `rows` or none, under external ids, so that a replay returns the ids of the existing records. */
+export async function loadRecords(
+  client: OdooClient,
+  model: string,
+  rows: LoadRow[],
+  context: MethodCall['context'] = {},
+): Promise<number[]> {
+  if (rows.length === 0) return [];
+  const columns = uniq(rows.flatMap((row) => Object.keys(row.cells)));
+  const data = rows.map(({ id, cells }) => [
+    `${EXTERNAL_ID_MODULE}.${getExternalName(id)}`,
+    ...columns.map((column) => (cells[column] === false ? '' : String(cells[column] ?? ''))),
+  ]);
+  const { ids, messages } = await callMethod(
+    client,
+    {
+      model,
+      method: 'load',
+      args: [['id', ...columns], data],
+      context: { ...CREATE_ONLY, ...KEEP_IMAGES_UNCHANGED, ...context },
+    },
+    z.object({
+      ids: z.union([z.array(z.number()).length(rows.length), z.literal(false)]),
+      messages: z.array(z.object({ message: z.string() })),
+    }),
+  );
+  if (ids) return ids;
+
+  const message = uniq(messages.map((entry) => entry.message)).join('\n');
+  if (TRANSIENT_MESSAGE_PATTERN.test(message)) {
+    throw new RetryableError('serverBusy', `load on model ${model} met a concurrent transaction`);
+  }
+  throw new RejectedError({ reason: 'server', message });
+}
+
+/** Finds the record that `loadRecords` created for `id`. A deleted and an unreadable record both give `null`. */
+export async function findCreatedRecord(
+  client: OdooClient,
+  id: string,
+): Promise<Pick<ServerRecord, 'serverId' | 'deleteRecord'> | null> {
+  const call = {
+    model: 'ir.model.data',
+    method: 'check_object_reference',
+    args: [EXTERNAL_ID_MODULE, getExternalName(id)],
+  };
+  const resultSchema = z.tuple([z.string(), z.union([z.number(), z.literal(false)])]);
+  const result = await catchExceptions([VALUE_ERROR], callMethod(client, call, resultSchema));
+  if (!result) return null;
+  const [model, serverId] = result;
+  return serverId ? { serverId, deleteRecord: () => deleteRecord(client, model, serverId) } : null;
+}

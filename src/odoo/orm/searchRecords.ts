@@ -1,0 +1,69 @@
+import { difference } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { OdooClient } from '../client/OdooClient';
+import { callMethod, type MethodCall } from './callMethod';
+
+/** An Odoo domain in prefix notation. Consecutive conditions are combined with AND. */
+export type Domain = ('&' | '|' | '!' | [fieldName: string, operator: string, value: unknown])[];
+
+/** The fields to read, with the fields of related records nested. */
+export interface Specification {
+  [fieldName: string]: { fields?: Specification };
+}
+
+export interface Search extends Pick<MethodCall, 'model' | 'context'> {
+  domain: Domain;
+  order?: string;
+  limit?: number;
+}
+
+export interface FlatSearch extends Search {
+  /** Keys of the record schema that this server lacks. */
+  absentFields?: string[];
+  /** Fields whose names are known only at run time, for a loose record schema. */
+  extraFields?: string[];
+}
+
+/** The context that includes archived records. */
+export const INCLUDE_ARCHIVED = { active_test: false };
+
+export function createSearchCall(
+  { model, context, absentFields = [], extraFields = [], ...kwargs }: FlatSearch,
+  recordSchema: z.ZodObject,
+): MethodCall {
+  const fields = [...difference(Object.keys(recordSchema.shape), absentFields), ...extraFields];
+  return { model, method: 'search_read', kwargs: { ...kwargs, fields }, context };
+}
+
+/** Reads the fields that `recordSchema` names. Unlike `read`, a search leaves out an unreadable record. */
+export function searchRecords<RecordSchema extends z.ZodObject>(
+  client: OdooClient,
+  search: FlatSearch,
+  recordSchema: RecordSchema,
+): Promise<z.output<RecordSchema>[]> {
+  return callMethod(client, createSearchCall(search, recordSchema), z.array(recordSchema));
+}
+
+/**
+ * Reads records, archived ones included, with their related records. Any nested field but `display_name` needs read
+ * access to the related record. A binary field comes back as its size.
+ */
+export async function searchNestedRecords<ServerValues>(
+  client: OdooClient,
+  { model, context, ...kwargs }: Search & { specification: Specification },
+  recordSchema: z.ZodType<ServerValues>,
+): Promise<ServerValues[]> {
+  const call = {
+    model,
+    method: 'web_search_read',
+    kwargs,
+    context: { ...INCLUDE_ARCHIVED, bin_size: true, ...context },
+  };
+  const { records } = await callMethod(client, call, z.object({ records: z.array(recordSchema) }));
+  return records;
+}
+
+export function countRecords(client: OdooClient, model: string, domain: Domain): Promise<number> {
+  return callMethod(client, { model, method: 'search_count', args: [domain] }, z.number());
+}

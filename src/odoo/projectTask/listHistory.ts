@@ -1,0 +1,83 @@
+import { compact, uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { createTaskId } from '../../domain/task';
+import type { Timestamp } from '../../domain/time';
+import { hasField, type GatewayContext } from '../GatewayContext';
+import type { ReadAnswers } from '../models/createAnswerReader';
+import { readCommercialIds } from '../models/customers';
+import type { Page, PageRequest, ServerHistoryEntry } from '../OdooGateway';
+import { searchPage } from '../orm/searchPage';
+import { INCLUDE_ARCHIVED, searchRecords, type Domain } from '../orm/searchRecords';
+import { allowEmpty, datetime, formatDatetime, reference } from '../orm/valueSchemas';
+import { DONE_STATE, TASK_MODEL } from './tasks';
+
+const pastTaskSchema = z.object({
+  id: z.number(),
+  name: z.string(),
+  partner_id: reference,
+  user_ids: z.array(z.number()),
+  planned_date_begin: allowEmpty(datetime),
+  write_date: datetime,
+  worksheet_template_id: allowEmpty(reference).optional(),
+});
+
+export async function listHistory(
+  context: GatewayContext,
+  readAnswers: ReadAnswers,
+  { commercialIds, since }: { commercialIds: number[]; since: Timestamp },
+  pageRequest: PageRequest,
+): Promise<Page<ServerHistoryEntry>> {
+  const absentFields = hasField(context, TASK_MODEL, 'worksheet_template_id') ? [] : ['worksheet_template_id'];
+  const search = {
+    model: TASK_MODEL,
+    domain: getHistoryDomain(commercialIds, since),
+    absentFields,
+    context: INCLUDE_ARCHIVED,
+  };
+  const page = await searchPage(context.client, search, pageRequest, pastTaskSchema);
+  const tasks = page.items.map((record) => ({
+    ...record,
+    id: createTaskId(TASK_MODEL, record.id),
+    templateId: record.worksheet_template_id?.id.toString() ?? null,
+  }));
+
+  const [answersByTask, commercialIdsByPartner, userNames] = await Promise.all([
+    readAnswers(tasks),
+    readCommercialIds(
+      context,
+      tasks.map((task) => task.partner_id.id),
+    ),
+    readUserNames(
+      context,
+      tasks.flatMap((task) => task.user_ids),
+    ),
+  ]);
+  const items = tasks.map((task) => ({
+    taskId: task.id,
+    commercialId: commercialIdsByPartner.get(task.partner_id.id) ?? task.partner_id.id,
+    performedAt: task.planned_date_begin ?? task.write_date,
+    name: task.name,
+    technicianName: compact(task.user_ids.map((userId) => userNames.get(userId))).join(', ') || null,
+    answers: answersByTask.get(task.id) ?? [],
+  }));
+  return { ...page, items };
+}
+
+function getHistoryDomain(commercialIds: number[], since: Timestamp): Domain {
+  const start = formatDatetime(since);
+  const isDone: Domain = ['|', ['fsm_done', '=', true], ['state', '=', DONE_STATE]];
+  const isUnplannedAndRecent: Domain = ['&', ['planned_date_begin', '=', false], ['write_date', '>=', start]];
+  const isRecent: Domain = ['|', ['planned_date_begin', '>=', start], ...isUnplannedAndRecent];
+  return [['is_fsm', '=', true], ['partner_id', 'child_of', commercialIds], ...isDone, ...isRecent];
+}
+
+async function readUserNames({ client }: GatewayContext, userIds: number[]): Promise<Map<number, string>> {
+  if (userIds.length === 0) return new Map();
+  const users = await searchRecords(
+    client,
+    { model: 'res.users', domain: [['id', 'in', uniq(userIds)]], context: INCLUDE_ARCHIVED },
+    z.object({ id: z.number(), name: z.string() }),
+  );
+  return new Map(users.map((user) => [user.id, user.name]));
+}
