@@ -29,5 +29,5 @@ export function createI18n(locale: string): { i18n: I18n; translate: Translate }
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return { i18n, translate: i18n.t as Translate };
+  return { i18n, translate: i18n.t as unknown as Translate };
 }

@@ -1,0 +1,39 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+import { createDayPlan, type DayPlan } from '../domain/dayPlan';
+import { getDayRange } from '../domain/localDate';
+import type { LocalDate } from '../domain/time';
+import type { Database } from './Database';
+import { listTaskSummaries, PLANNED_START } from './taskSummaries';
+
+function createOverlapCondition(date: LocalDate): RawBuilder<SqlBool> {
+  const { start, end } = getDayRange(date);
+  return sql`(${PLANNED_START} < ${end} AND (${PLANNED_START} >= ${start} OR plannedEnd > ${start}))`;
+}
+
+/** Returns the tasks that overlap `date`. The plan of `today` also has the overdue, unscheduled and removed ones. */
+export async function getDayPlan(database: Database, date: LocalDate, today: LocalDate): Promise<DayPlan> {
+  const conditions = [createOverlapCondition(date)];
+  if (date === today) {
+    const isPastOrUnscheduled = sql`coalesce(${PLANNED_START}, 0) < ${getDayRange(date).start}`;
+    // An overdue task that was finished today stays, so that the day's hours can be traced to their tasks.
+    const hasTimeToday = sql`id IN (SELECT taskId FROM timeEntry WHERE date = ${date})`;
+    const hasUnsyncedWork = sql`id IN (
+      SELECT taskId FROM outboxOperation UNION SELECT taskId FROM timeEntry WHERE isRunning = 1)`;
+    conditions.push(
+      sql`(removalReason IS NULL AND ${isPastOrUnscheduled} AND (task.status = 'open' OR ${hasTimeToday}))`,
+      sql`(removalReason IS NOT NULL AND ${hasUnsyncedWork})`,
+    );
+  }
+  return createDayPlan(await listTaskSummaries(database, sql`${sql.join(conditions, sql` OR `)}`), date);
+}
+
+/** Returns, for each of `dates`, the number of its tasks that are neither removed nor cancelled. */
+export async function countTasksByDate(database: Database, dates: LocalDate[]): Promise<Record<LocalDate, number>> {
+  return database
+    .selectFrom('task')
+    .select(dates.map((date) => sql<number>`count(*) FILTER (WHERE ${createOverlapCondition(date)})`.as(date)))
+    .where('removalReason', 'is', null)
+    .where('status', '!=', 'cancelled')
+    .executeTakeFirstOrThrow();
+}
