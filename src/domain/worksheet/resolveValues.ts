@@ -1,0 +1,30 @@
+import type { FieldType, FieldValue, FieldValues } from '../field';
+import type { TemplateField } from './template';
+
+/**
+ * Returns the value of each of `fields`: the stored one, or else the default. A value that only the server can supply
+ * is left out until it has been pulled.
+ */
+export function resolveValues(fields: TemplateField[], storedValues: FieldValues): FieldValues {
+  const values: FieldValues = {};
+  for (const { key, type, isWritable, defaultValue } of fields) {
+    const storedValue = storedValues[key];
+    if (storedValue !== undefined) values[key] = isValueOfType(storedValue, type) ? storedValue : null;
+    else if (isWritable || defaultValue !== null) values[key] = defaultValue;
+  }
+  return values;
+}
+
+/** A stored value has another type after the office has deleted a field and reused its name. */
+function isValueOfType(value: FieldValue, type: FieldType): boolean {
+  if (value === null) return true;
+  if (Array.isArray(value)) return type === 'many2many';
+  if (typeof value === 'boolean') return type === 'boolean';
+  if (typeof value === 'object') {
+    return 'checksum' in value ? ['image', 'file', 'signature'].includes(type) : type === 'many2one';
+  }
+  if (typeof value === 'number') {
+    return ['integer', 'float', 'monetary', 'duration', 'datetime', 'selection'].includes(type);
+  }
+  return type === 'date' ? /^\d{4}-\d\d-\d\d$/.test(value) : ['text', 'multiline', 'html', 'selection'].includes(type);
+}
