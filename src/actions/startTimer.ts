@@ -21,6 +21,7 @@ export async function startTimer({ database, clock, crypto }: ActionContext, tas
       id: crypto.createUuid(),
       taskId,
       startedAt,
+      startUptimeMs: clock.getUptime(),
       isRunning: true,
       date: getLocalDate(startedAt),
       hours: 0,

@@ -34,7 +34,7 @@ export async function stopRunningTimer(transaction: Database, clock: Clock, task
   if (!timer || (taskId !== undefined && timer.taskId !== taskId)) return { outcome: 'notRunning' };
 
   const elapsedMs = clock.getTime() - timer.startedAt;
-  const reason = findUnknownEndReason(elapsedMs);
+  const reason = findUnknownEndReason(elapsedMs, clock.getUptime() - timer.startUptimeMs);
   if (reason) return { outcome: 'needsRealEnd', reason, timer };
   if (elapsedMs < MINUTE_MS) {
     await deleteLocalRecord(transaction, getTimeEntryReference(timer));

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 
 import type { EntityReference } from '../domain/outbox';
@@ -10,7 +11,7 @@ import { addSyncStates, type WithSyncState } from './outbox/syncStates';
 import { encodeBoolean } from './tables/columnTypes';
 
 function decodeTimeEntry(row: Tables['timeEntry']): TimeEntry {
-  return { ...row, isTravel: row.isTravel === 1, isRunning: row.isRunning === 1 };
+  return { ...omit(row, ['startUptimeMs']), isTravel: row.isTravel === 1, isRunning: row.isRunning === 1 };
 }
 
 export function getTimeEntryReference({ id, taskId }: Pick<TimeEntry, 'id' | 'taskId'>): EntityReference<'timeEntry'> {
@@ -33,9 +34,9 @@ export async function findRunningTimer(database: Database): Promise<RunningTimer
   const timer = await database
     .selectFrom('timeEntry')
     .innerJoin('task', 'task.id', 'timeEntry.taskId')
-    .select(['timeEntry.id', 'taskId', 'startedAt', 'task.name as taskName'])
+    .select(['timeEntry.id', 'taskId', 'startedAt', 'startUptimeMs', 'task.name as taskName'])
     .where('isRunning', '=', sql.lit(1))
-    .$narrowType<{ startedAt: NotNull }>()
+    .$narrowType<{ startedAt: NotNull; startUptimeMs: NotNull }>()
     .executeTakeFirst();
   return timer ?? null;
 }
@@ -55,7 +56,10 @@ export async function getDayHours(database: Database, date: LocalDate): Promise<
 }
 
 /** Inserts `entry` and, unless it is running, queues its creation. */
-export async function insertTimeEntry(transaction: Database, entry: Omit<TimeEntry, 'serverId'>): Promise<void> {
+export async function insertTimeEntry(
+  transaction: Database,
+  entry: Omit<TimeEntry, 'serverId'> & { startUptimeMs?: number },
+): Promise<void> {
   await transaction
     .insertInto('timeEntry')
     .values({ ...entry, isTravel: encodeBoolean(entry.isTravel), isRunning: encodeBoolean(entry.isRunning) })

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { TaskRecord } from './taskRecord';
-import { HOUR_MS, type LocalDate, type Timestamp } from './time';
+import { HOUR_MS, MINUTE_MS, type LocalDate, type Timestamp } from './time';
 
 /** The fields of a time entry that the server stores. */
 export type TimeEntryValues = {
@@ -21,17 +21,21 @@ export interface TimeEntry extends TaskRecord, TimeEntryValues {
 export interface RunningTimer extends Pick<TimeEntry, 'id' | 'taskId'> {
   taskName: string;
   startedAt: Timestamp;
+  /** `Clock.getUptime` at the start. */
+  startUptimeMs: number;
 }
 
 export const MAX_ENTRY_HOURS = 24;
 /** A timer that ran longer was probably forgotten. */
 export const MAX_TIMER_HOURS = 12;
+const CLOCK_DRIFT_TOLERANCE_MS = MINUTE_MS;
 
 /** Why the phone's clock cannot tell when a timer ended. */
 export type UnknownEndReason = 'tooLong' | 'clockMovedBack';
 
-export function findUnknownEndReason(elapsedMs: number): UnknownEndReason | null {
-  if (elapsedMs < 0) return 'clockMovedBack';
+/** `elapsedUptimeMs` misses deep sleep and restarts, so it is only a lower bound of the real duration. */
+export function findUnknownEndReason(elapsedMs: number, elapsedUptimeMs: number): UnknownEndReason | null {
+  if (elapsedMs < 0 || elapsedMs < elapsedUptimeMs - CLOCK_DRIFT_TOLERANCE_MS) return 'clockMovedBack';
   return elapsedMs > MAX_TIMER_HOURS * HOUR_MS ? 'tooLong' : null;
 }
 

@@ -10,7 +10,11 @@ import type { Json, SqliteBoolean } from './columnTypes';
 
 /** The technician's work. A row holds what the screens show: the server's values with the unsynced edits applied. */
 export interface WorkTables {
-  timeEntry: Omit<TimeEntry, 'isTravel' | 'isRunning'> & { isTravel: SqliteBoolean; isRunning: SqliteBoolean };
+  timeEntry: Omit<TimeEntry, 'isTravel' | 'isRunning'> & {
+    isTravel: SqliteBoolean;
+    isRunning: SqliteBoolean;
+    startUptimeMs: number | null;
+  };
   worksheet: Omit<Worksheet, 'values'> & { fieldValues: Json<FieldValues> };
   worksheetRow: Omit<WorksheetRow, 'values'> & { fieldValues: Json<FieldValues> };
   signature: { taskId: TaskId; content: Json<Signature> };

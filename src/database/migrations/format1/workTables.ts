@@ -4,6 +4,7 @@ export const WORK_TABLE_STATEMENTS = [
     taskId TEXT NOT NULL REFERENCES task ON DELETE CASCADE,
     serverId INTEGER,
     startedAt INTEGER,
+    startUptimeMs REAL,
     isRunning INTEGER NOT NULL,
     date TEXT NOT NULL,
     hours REAL NOT NULL,
