@@ -17,6 +17,7 @@ import { createOffice } from './office/createOffice';
 import type { Office } from './office/Office';
 import { taskVariant } from './office/taskVariant';
 import { runTransaction, type Environment, type Registry } from './orm/Environment';
+import { createSampleData } from './sampleData/createSampleData';
 
 const VARIANTS = { task: taskVariant, none: { ...taskVariant, install: () => undefined } };
 
@@ -25,6 +26,7 @@ export interface FakeOdooOptions extends HostingOptions {
   getTime(): number;
   /** The Field Service module that is installed. The default is `task`. */
   variant?: keyof typeof VARIANTS;
+  /** The default is `hasSampleData`. */
   hasSalesOrderRoute?: boolean;
   /** Whether technicians can read `stock.lot`. The default is `hasSampleData`. */
   canReadEquipment?: boolean;
@@ -50,7 +52,7 @@ function installModules(environment: Environment, options: FakeOdooOptions): voi
   installProject(environment);
   installTimesheets(environment);
   VARIANTS[options.variant ?? 'task'].install(environment);
-  if (options.hasSalesOrderRoute) installSalesOrderRoute(environment);
+  if (options.hasSalesOrderRoute ?? options.hasSampleData) installSalesOrderRoute(environment);
 }
 
 /** Creates an in-memory Odoo with the routes and models that the app uses. It is deterministic. */
@@ -64,6 +66,7 @@ export function createFakeOdooServer(options: FakeOdooOptions): FakeOdooServer {
   office.createUser({ login: 'admin', name: 'Dana Dispatcher' });
   office.createUser({ login: TECHNICIAN_CREDENTIALS.login, name: 'Tess Technician' });
   office.createUser({ login: 'colleague', name: 'Colin Colleague' });
+  if (options.hasSampleData) createSampleData(office, getTime());
 
   function handleRequest(request: HttpRequest): HttpResponse {
     const session = sessionStore.openSession(request.cookie);

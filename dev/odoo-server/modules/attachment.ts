@@ -11,6 +11,7 @@ import { NAME_FIELD } from './base';
 const FILE_TYPES = [
   { mimeType: 'image/jpeg', namePattern: /\.jpe?g$/i, base64Prefix: '/9j/' },
   { mimeType: 'image/png', namePattern: /\.png$/i, base64Prefix: 'iVBORw' },
+  { mimeType: 'image/svg+xml', namePattern: /\.svg$/i, base64Prefix: 'PHN2Zy' },
   { mimeType: 'application/pdf', namePattern: /\.pdf$/i, base64Prefix: 'JVBERi' },
 ];
 

@@ -26,7 +26,7 @@ function compileComparison(operator: string, operand: unknown): Predicate<unknow
   switch (operator) {
     case '=':
     case 'in': {
-      const operands = new Set([operand ?? false].flat());
+      const operands = new Set<unknown>([operand ?? false].flat());
       return (value) => operands.has(value) || (!value && operands.has(false));
     }
     case '<':
