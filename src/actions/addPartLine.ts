@@ -54,6 +54,16 @@ export async function addProduct(
   return context.database.transaction().execute((transaction) => addItem(context, transaction, item));
 }
 
+/** Adds one unit of a part that the catalogue lacks. */
+export async function addReference(
+  context: ActionContext,
+  taskId: TaskId,
+  freeTextReference: string,
+): Promise<AddPartLineResult> {
+  const item = createItem(taskId, {}, freeTextReference);
+  return context.database.transaction().execute((transaction) => addItem(context, transaction, item));
+}
+
 function createItem(taskId: TaskId, barcode: Barcode, productOrReference: Product | string): Item {
   const identity =
     typeof productOrReference === 'string'

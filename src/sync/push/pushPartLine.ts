@@ -7,6 +7,7 @@ import { acknowledgeOperation, findOperation, incrementAttemptCount } from '../.
 import { deletePartLine, getPartLine, updatePartLine } from '../../database/partLines';
 import { isOrderQuantityUncertain } from '../../database/uncertainOrderQuantities';
 import type { EntityReference } from '../../domain/outbox';
+import { formatDecimal } from '../../domain/parseDecimal';
 import { formatTrackingNumbers, getPartLineName, type PartLine } from '../../domain/partLine';
 import { RECORD_FIELDS } from '../../domain/recordFields';
 import type { SyncContext } from '../SyncContext';
@@ -61,8 +62,8 @@ async function composeNote(
   const { taskId, productId, quantity, orderedQuantity } = line;
   const values = {
     name: getPartLineName(line),
-    quantity: quantity.toLocaleString(locale, { useGrouping: false }),
-    orderedQuantity: orderedQuantity.toLocaleString(locale, { useGrouping: false }),
+    quantity: formatDecimal(quantity, locale),
+    orderedQuantity: formatDecimal(orderedQuantity, locale),
   };
   const trackingNumbers = formatTrackingNumbers(line, translate);
   if (quantity > 0 && isFullyOrdered(line)) {

@@ -5,6 +5,7 @@ import type { TaskId } from '../../domain/task';
 /** The parameters of each route. */
 export type Routes = {
   SignIn: undefined;
+  Reauthenticate: undefined;
   FirstSync: undefined;
   Today: undefined;
   Search: undefined;
@@ -25,6 +26,7 @@ export type Routes = {
   CannotFinish: { taskId: TaskId };
   Time: { taskId: TaskId };
   Parts: { taskId: TaskId };
+  Catalogue: { taskId: TaskId };
   Scan: { taskId: TaskId };
   History: { taskId: TaskId };
 };

@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+
+import { useAccount } from '../hooks/useAccount';
+import { ScreenErrorBoundary } from '../screens/failure/ScreenErrorBoundary';
+import { FirstSyncScreen } from '../screens/firstSync/FirstSyncScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { CatalogueScreen } from '../screens/parts/CatalogueScreen';
+import { PartsScreen } from '../screens/parts/PartsScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SignOutScreen } from '../screens/settings/SignOutScreen';
+import { ReauthenticateScreen } from '../screens/signIn/ReauthenticateScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TaskScreen } from '../screens/task/TaskScreen';
+import { TimeScreen } from '../screens/time/TimeScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { useColors } from '../theme/theme';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** The account decides which routes exist, so signing out unmounts every screen of the previous user. */
+export function AppNavigator(): ReactElement | null {
+  const account = useAccount();
+  const { background } = useColors();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+  if (account === undefined) return null;
+  const isUsable = account !== null && account.lastSyncAt !== null;
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
+        {!account && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {account && !isUsable && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}
+        {isUsable && (
+          <>
+            <Stack.Screen name="Today" component={TodayScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SignOut" component={SignOutScreen} />
+            <Stack.Screen name="Task" component={TaskScreen} />
+            <Stack.Screen name="Time" component={TimeScreen} />
+            <Stack.Screen name="Parts" component={PartsScreen} />
+            <Stack.Screen name="Catalogue" component={CatalogueScreen} />
+            <Stack.Screen name="Scan" component={ScanScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Map" component={MapScreen} />
+          </>
+        )}
+        {account && (
+          <Stack.Screen name="Reauthenticate" navigationKey={String(isUsable)} component={ReauthenticateScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

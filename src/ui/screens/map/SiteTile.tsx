@@ -1,0 +1,54 @@
+import { compact, round } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NearbySite } from '../../../domain/map/site';
+import { Readout } from '../../components/Readout';
+import { Row } from '../../components/Row';
+import { StatusLabel } from '../../components/StatusLabel';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
+
+const METERS_PER_UNIT = { kilometerUnit: 1000, mileUnit: 1609.344 };
+const LOCALE_WITH_MILES = /-(US|GB)\b/;
+
+export function SiteTile({ site, onPress }: { site: NearbySite; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useServices();
+  const { formatDateTime, formatNumber } = useFormatter();
+  const { coordinates, customerName, distanceMeters, plannedStart } = site;
+  const unit = LOCALE_WITH_MILES.test(locale) ? 'mileUnit' : 'kilometerUnit';
+  const address = compact([site.street, site.city]).join(', ');
+
+  return (
+    <Tile onPress={onPress}>
+      <Row wraps isJustified>
+        <StatusLabel
+          icon="calendar-blank-outline"
+          label={plannedStart === null ? t('map:unscheduled') : formatDateTime(plannedStart)}
+        />
+        {site.isDone && <StatusLabel icon="check" color="success" label={t('map:done')} />}
+        {!coordinates && <StatusLabel icon="map-marker-off-outline" label={t('map:noPosition')} />}
+        {distanceMeters !== null && (
+          <Readout
+            isCompact
+            value={formatNumber(round(distanceMeters / METERS_PER_UNIT[unit], 1))}
+            unit={t(`map:${unit}`)}
+          />
+        )}
+      </Row>
+      <View>
+        {!!customerName && <Text variant="heading">{customerName}</Text>}
+        <Text>{site.taskName}</Text>
+        {address !== '' && (
+          <Text variant="caption" color="secondaryText">
+            {address}
+          </Text>
+        )}
+      </View>
+    </Tile>
+  );
+}
