@@ -4,6 +4,6 @@
     "version": "1.0",
     "author": "Offline Field Service",
     "license": "LGPL-3",
-    "depends": ["hr_timesheet", "product"],
+    "depends": ["auth_totp", "hr_timesheet", "stock"],
     "data": ["security/ir.model.access.csv"],
 }

@@ -1,1 +1,1 @@
-from . import project_project, project_task, worksheet_template
+from . import project_project, project_task, res_users, worksheet_template
