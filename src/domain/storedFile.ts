@@ -1,3 +1,4 @@
+import type { FieldValue } from './field';
 import type { TaskId } from './task';
 
 /** The description of a file. Two files with the same `checksum` are equal. */
@@ -23,4 +24,8 @@ export function getTaskDirectory(taskId: TaskId): string {
 export function getFilePath(taskId: TaskId, file: Pick<StoredFile, 'checksum' | 'fileName'>): string {
   const extension = /\.[a-z0-9]{1,8}$/.exec(file.fileName.toLowerCase())?.[0] ?? '';
   return `${getTaskDirectory(taskId)}/${file.checksum.replace(/\W/g, '_')}${extension}`;
+}
+
+export function isStoredFile(value: FieldValue): value is StoredFile {
+  return typeof value === 'object' && value !== null && 'checksum' in value;
 }

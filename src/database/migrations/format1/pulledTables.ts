@@ -80,6 +80,7 @@ export const PULLED_TABLE_STATEMENTS = [
     summary TEXT
   )`,
   'CREATE INDEX historyEntryByCustomer ON historyEntry (commercialId, performedAt)',
+  `CREATE INDEX historyEntryByRecordId ON historyEntry (CAST(substr(taskId, instr(taskId, ',') + 1) AS INTEGER))`,
   'CREATE TABLE equipment (id INTEGER PRIMARY KEY, commercialId INTEGER NOT NULL, name TEXT NOT NULL, serial TEXT NOT NULL)',
   'CREATE INDEX equipmentByCustomer ON equipment (commercialId)',
 ];

@@ -1,0 +1,38 @@
+import { compact, isEqual, uniq } from 'es-toolkit';
+
+import { getSetting, storeSetting } from '../../database/settings';
+import { listCurrentTemplates, storeTemplate } from '../../database/templates';
+import type { Task } from '../../domain/task';
+import type { WorksheetTemplate } from '../../domain/worksheet/template';
+import { isDailyRefreshDue } from '../isDailyRefreshDue';
+import type { SyncRun } from '../SyncRun';
+
+/** Updates the templates that the phone has, which needs no task listing. */
+export async function pullKnownTemplates(run: SyncRun): Promise<void> {
+  const { clock, database, gateway } = run;
+  const storedTemplates = await listCurrentTemplates(database);
+  // A changed default value does not change a template's version, so once a day none is reused.
+  const isReloadDue = isDailyRefreshDue(await getSetting(database, 'templatesReloadedAt'), clock.getTime());
+  const templateIds = storedTemplates.map(({ id }) => id);
+  const templates = await gateway.readTemplates(templateIds, isReloadDue ? [] : storedTemplates);
+
+  const changedTemplates = templates.filter((template) => !storedTemplates.some((stored) => isEqual(stored, template)));
+  await storeTemplates(run, changedTemplates);
+  if (isReloadDue) await storeSetting(database, 'templatesReloadedAt', clock.getTime());
+}
+
+/** Stores the templates of `tasks` that the phone lacks. Returns every template of `tasks`. */
+export async function pullNewTemplates(run: SyncRun, tasks: Task[]): Promise<WorksheetTemplate[]> {
+  const templateIds = uniq(compact(tasks.map(({ templateId }) => templateId)));
+  const storedTemplates = (await listCurrentTemplates(run.database)).filter(({ id }) => templateIds.includes(id));
+  const newTemplateIds = templateIds.filter((templateId) => !storedTemplates.some(({ id }) => id === templateId));
+  const newTemplates = await run.gateway.readTemplates(newTemplateIds, []);
+  await storeTemplates(run, newTemplates);
+  return [...storedTemplates, ...newTemplates];
+}
+
+async function storeTemplates({ database }: SyncRun, templates: WorksheetTemplate[]): Promise<void> {
+  for (const template of templates) {
+    await database.transaction().execute((transaction) => storeTemplate(transaction, template));
+  }
+}
