@@ -16,7 +16,7 @@ const compileCodeQuery = once((database: Database) =>
   database
     .selectFrom('product')
     .select(PRODUCT_COLUMNS)
-    .where(sql<boolean>`ltrim(barcode, '0') COLLATE NOCASE IN (ltrim(?, '0'), ltrim(?, '0')) OR internalReference = ?`)
+    .where(sql<boolean>`lower(ltrim(barcode, '0')) IN (lower(ltrim(?, '0')), ltrim(?, '0')) OR internalReference = ?`)
     .limit(sql.lit(MAX_SEARCH_RESULT_COUNT))
     .compile(),
 );
