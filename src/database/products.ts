@@ -4,14 +4,18 @@ import { normalizeSearchText } from '../domain/normalizeSearchText';
 import type { Product } from '../domain/product';
 import type { Database } from './Database';
 
-const NON_ASCII_CHARACTER = /[^ -~]/;
+/** `LIKE` ignores the case of ASCII letters by itself, and normalizing only the others is much faster. */
+function findSearchName(name: string): string | null {
+  const searchName = name.replace(/[^ -~]+/g, normalizeSearchText);
+  return searchName === name ? null : searchName;
+}
 
 /** Inserts or replaces `products` with one statement and one parameter, whatever their number. */
 export async function storeProducts(transaction: Database, products: Product[]): Promise<void> {
   const rows = products.map(({ id, name, barcode, internalReference }) => [
     id,
     name,
-    NON_ASCII_CHARACTER.test(name) ? normalizeSearchText(name) : null,
+    findSearchName(name),
     barcode,
     internalReference,
   ]);

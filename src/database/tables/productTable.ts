@@ -1,6 +1,6 @@
 import type { Product } from '../../domain/product';
 
 export interface ProductTable {
-  /** `searchName` is `name` without accents. It is `null` for an ASCII name, which `LIKE` matches as it is. */
+  /** `searchName` is `name` without accents, or `null` when `name` has none. */
   product: Product & { searchName: string | null };
 }

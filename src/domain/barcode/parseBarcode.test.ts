@@ -37,6 +37,7 @@ test.each([
   ['a Digital Link', `https://id.gs1.org/01/${GTIN}/10/A-1/21/B%2F2?17=271200`],
   ['a Digital Link below a path', `HTTPS://EXAMPLE.COM/EN/10/01/5000456013482/22/X/10/A-1/21/B%2F2/#TOP`],
   ['a Digital Link with names', `https://example.com/gtin/${GTIN}/lot/A-1/ser/B%2F2`],
+  ['a Digital Link of an asset', `https://example.com/8004/50004561?01=${GTIN}&10=A-1&21=B%2F2`],
   ['a Digital Link with a query', `https://example.com/01/${GTIN}?linkType=all&10=A-1&21=B%2F2`],
 ])('a code with %s is read', (_variant, text) => {
   expect(parseBarcode(text)).toStrictEqual({ gtin: GTIN, lot: 'A-1', serial: 'B/2' });

@@ -19,7 +19,7 @@ const GS1_SYMBOLOGY_IDENTIFIER = /^\](C1|e0|d2|Q3|J1)/;
 /** ISO/IEC 15434: format 05 wraps GS1 elements. */
 const GS1_ENVELOPE = /^\[\)>\x1e05(.*)\x1e\x04?$/;
 /** How decoders and keyboard scanners spell FNC1. */
-const SEPARATOR_SUBSTITUTES = /<GS>|\{GS\}|[\u241d\xe8\xf1^|]/g;
+const SEPARATOR_SUBSTITUTES = /<GS>|\{GS\}|[\u241d\xe8\xf1^]/g;
 
 /** Reads UPC, EAN, ITF-14, GS1 element strings and GS1 Digital Link. Any other `text` gives an empty result. */
 export function parseBarcode(text: string): Barcode {

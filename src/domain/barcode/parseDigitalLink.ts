@@ -9,13 +9,17 @@ const IDENTIFIERS_BY_NAME = new Map([
   ['ser', '21'],
 ]);
 
-/** Any host and path prefix, then the GTIN and its qualifiers as pairs of path segments, then the query. */
-const DIGITAL_LINK = /^https?:\/\/[^?#]+\/((?:01|gtin)\/\d{8,14}(?:\/[^?#]*)?)(?:\?([^#]*))?(?:#.*)?$/i;
+const URL_PARTS = /^https?:\/\/[^/?#]+([^?#]*)\??([^#]*)/i;
+/** After any prefix, the GTIN and its qualifiers as pairs of segments. */
+const TRADE_ITEM_PATH = /^.*\/((?:01|gtin)\/\d{8,14}(?:\/.*)?)$/i;
+/** A pallet or an asset, whose query can name a GTIN. */
+const OTHER_KEY_PATH = /\/(00|800[346])\/\d{6}/;
 
-/** Returns no elements for a URL that is not an uncompressed GS1 Digital Link of a trade item. */
+/** Returns no elements for a URL that is not an uncompressed GS1 Digital Link. */
 export function parseDigitalLink(url: string): Elements {
-  const [, path, query = ''] = DIGITAL_LINK.exec(url) ?? [];
-  if (!path) return {};
+  const [, fullPath = '', query = ''] = URL_PARTS.exec(url) ?? [];
+  const [, path = ''] = TRADE_ITEM_PATH.exec(fullPath) ?? [];
+  if (!path && !OTHER_KEY_PATH.test(fullPath)) return {};
 
   const queryPairs = query.split('&').map((parameter) => parameter.split(/=(.*)/));
   const elements: Elements = {};
