@@ -4,7 +4,7 @@ import { createDayPlan, type DayPlan } from '../domain/dayPlan';
 import { getDayRange } from '../domain/localDate';
 import type { LocalDate } from '../domain/time';
 import type { Database } from './Database';
-import { listTaskSummaries, PLANNED_START } from './taskSummaries';
+import { HAS_UNSYNCED_WORK, listTaskSummaries, PLANNED_START } from './taskSummaries';
 
 function createOverlapCondition(date: LocalDate): RawBuilder<SqlBool> {
   const { start, end } = getDayRange(date);
@@ -18,11 +18,9 @@ export async function getDayPlan(database: Database, date: LocalDate, today: Loc
     const isPastOrUnscheduled = sql`coalesce(${PLANNED_START}, 0) < ${getDayRange(date).start}`;
     // An overdue task that was finished today stays, so that the day's hours can be traced to their tasks.
     const hasTimeToday = sql`id IN (SELECT taskId FROM timeEntry WHERE date = ${date})`;
-    const hasUnsyncedWork = sql`id IN (
-      SELECT taskId FROM outboxOperation UNION SELECT taskId FROM timeEntry WHERE isRunning = 1)`;
     conditions.push(
       sql`(removalReason IS NULL AND ${isPastOrUnscheduled} AND (task.status = 'open' OR ${hasTimeToday}))`,
-      sql`(removalReason IS NOT NULL AND ${hasUnsyncedWork})`,
+      sql`(removalReason IS NOT NULL AND ${HAS_UNSYNCED_WORK})`,
     );
   }
   return createDayPlan(await listTaskSummaries(database, sql`${sql.join(conditions, sql` OR `)}`), date);

@@ -29,6 +29,9 @@ const REPORTED_INCOMPLETE_AT = sql<Timestamp | null>`(
   SELECT max(createdAt) FROM note WHERE taskId = task.id AND kind = 'incomplete'
   AND NOT EXISTS (SELECT 1 FROM timeEntry WHERE taskId = task.id AND startedAt > note.createdAt))`;
 
+export const HAS_UNSYNCED_WORK = sql<SqlBool>`
+  id IN (SELECT taskId FROM outboxOperation UNION SELECT taskId FROM timeEntry WHERE isRunning = 1)`;
+
 export const PLANNED_START = sql<Timestamp | null>`coalesce(plannedStart, plannedEnd)`;
 
 /** Lists the tasks that meet `condition` in planned order, the unscheduled ones first. */
@@ -54,6 +57,11 @@ export async function listTaskSummaries(database: Database, condition: Expressio
     stage: decodeJson(stage),
     isTimerRunning: isTimerRunning === 1,
   }));
+}
+
+/** Lists the tasks that have an outbox operation or the running timer. */
+export async function listUnsyncedTasks(database: Database): Promise<TaskSummary[]> {
+  return listTaskSummaries(database, HAS_UNSYNCED_WORK);
 }
 
 export async function findTaskSummary(database: Database, taskId: TaskId): Promise<TaskSummary | null> {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { createStyleHook, SIZES, SPACING } from '../theme/theme';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface ReadoutProps {
 export function Readout({ value, unit, label, isCompact = false, children, style }: ReadoutProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible style={[styles.readout, isCompact && styles.compact, style]}>
+    <ReadoutFrame accessible style={[isCompact && styles.compact, style]}>
       {label !== undefined && (
         <Text variant="label" color="readoutText">
           {label}
@@ -35,12 +35,17 @@ export function Readout({ value, unit, label, isCompact = false, children, style
         )}
       </View>
       {children}
-    </View>
+    </ReadoutFrame>
   );
 }
 
+/** The background of a readout, for text in the `readoutText` colour. */
+export function ReadoutFrame({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View style={[useStyles().frame, style]} {...viewProps} />;
+}
+
 const useStyles = createStyleHook((colors) => ({
-  readout: {
+  frame: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

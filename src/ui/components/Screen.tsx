@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { RunningTimerBar } from '../timer/RunningTimerBar';
 import { ActionBar } from './ActionBar';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
@@ -74,7 +75,7 @@ export function Screen({
         trailingButtons={headerButtons}
       >
         {headerContent}
-        {showsTimer && null}
+        {showsTimer && <RunningTimerBar />}
       </Header>
       {isScrollable ? (
         <KeyboardAwareScrollView

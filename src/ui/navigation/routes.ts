@@ -18,7 +18,6 @@ export type Routes = {
   Description: { taskId: TaskId };
   Worksheet: { taskId: TaskId; highlightMissing?: boolean };
   SignOff: { taskId: TaskId };
-  SignaturePad: { taskId: TaskId };
   Photos: { taskId: TaskId };
   Photo: { taskId: TaskId; photoId: string };
   PhotoDrawing: { taskId: TaskId; photoId: string };

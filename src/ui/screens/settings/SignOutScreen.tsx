@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { signOut } from '../../../actions/signOut';
+import { listUnsyncedTasks } from '../../../database/taskSummaries';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useShareExport } from '../../hooks/useShareExport';
+import { SyncInterruptionNotice } from '../../syncStatus/SyncInterruptionNotice';
+import { SyncNowButton } from '../../syncStatus/SyncNowButton';
+import { UnsyncedTaskTile } from './UnsyncedTaskTile';
+
+export function SignOutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const query = useDatabaseQuery(['listUnsyncedTasks'], listUnsyncedTasks);
+  const signOutAction = useAction(signOut, { errorMessage: t('settings:signOut.failed') });
+  const { shareExport, isExporting } = useShareExport();
+  const isFullySynced = query.data?.length === 0;
+
+  return (
+    <Screen
+      title={t('settings:signOut.title')}
+      actions={
+        <Button
+          isLarge
+          variant={isFullySynced ? 'primary' : 'danger'}
+          icon="logout"
+          label={t('settings:signOut.title')}
+          isBusy={signOutAction.isPending}
+          onPress={isFullySynced ? signOutAction.run : () => setIsConfirming(true)}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(tasks) =>
+          tasks.length === 0 ? (
+            <EmptyState
+              icon="cloud-check-outline"
+              title={t('outbox:empty.title')}
+              message={t('settings:signOut.safeMessage')}
+            />
+          ) : (
+            <>
+              <Notice
+                tone="warning"
+                title={t('settings:signOut.warningTitle')}
+                message={t('settings:signOut.warningMessage')}
+              >
+                <Row wraps>
+                  <SyncNowButton variant="primary" fillsRow />
+                  <Button
+                    isLarge
+                    fillsRow
+                    icon="export-variant"
+                    label={t('outbox:export')}
+                    isBusy={isExporting}
+                    onPress={() => shareExport(tasks.map((task) => task.id))}
+                  />
+                </Row>
+              </Notice>
+              <SyncInterruptionNotice />
+              {tasks.map((task) => (
+                <UnsyncedTaskTile key={task.id} task={task} />
+              ))}
+            </>
+          )
+        }
+      </QueryView>
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('settings:signOut.confirmTitle')}
+          message={t('settings:signOut.confirmMessage')}
+          confirmLabel={t('settings:signOut.confirm')}
+          isBusy={signOutAction.isPending}
+          onConfirm={signOutAction.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TaskDetails } from '../../../database/taskDetails';
+import { listCompletionBlockers } from '../../../domain/completionBlockers';
+import { isTaskActionable } from '../../../domain/taskSummary';
+import { Readout, ReadoutFrame } from '../../components/Readout';
+import { Row } from '../../components/Row';
+import { StatusLabel } from '../../components/StatusLabel';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/theme';
+
+/** Shows the logged time and what is left before the task can be marked done. */
+export function TaskReadout({ details: { summary, worksheet } }: { details: TaskDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { formatHours } = useFormatter();
+  const blockers = listCompletionBlockers(worksheet);
+  return (
+    <Row wraps style={styles.readouts}>
+      <Readout
+        label={t('task:timeLogged')}
+        value={formatHours(summary.hours)}
+        unit={t('common:hourUnit')}
+        style={styles.readout}
+      />
+      {isTaskActionable(summary) && (
+        <ReadoutFrame accessible style={[styles.readout, styles.checklist]}>
+          <Text variant="label" color="readoutText">
+            {t('task:leftToDo')}
+          </Text>
+          {blockers.length === 0 && (
+            <StatusLabel icon="checkbox-marked" color="readoutText" label={t('task:nothingLeft')} />
+          )}
+          {blockers.map((blocker) => (
+            <StatusLabel
+              key={blocker}
+              icon="checkbox-blank-outline"
+              color="readoutText"
+              label={t(`task:blocker.${blocker}`, { count: worksheet.missingFields.length })}
+            />
+          ))}
+        </ReadoutFrame>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  readouts: { alignItems: 'stretch' },
+  readout: { flexGrow: 1 },
+  checklist: { gap: SPACING.xs },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { TaskDetails } from '../../../database/taskDetails';
+import type { TaskId } from '../../../domain/task';
+import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
+import { Icon, type IconName } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { SPACING } from '../../theme/theme';
+
+/** Above this, a tool's name no longer fits into half the width of a small phone. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
+function describeWorksheet({ worksheetId, template, progress }: WorksheetState, t: TFunction): string {
+  if (worksheetId === null) return t('task:tool.noWorksheet');
+  if (!template || template.loadError !== null) return t('task:tool.worksheetUnavailable');
+  return t('task:tool.worksheetProgress', progress);
+}
+
+function describeSignature({ isLocked, needsSignature }: WorksheetState, t: TFunction): string {
+  if (isLocked) return t('task:tool.signed');
+  return t(needsSignature ? 'task:tool.signatureNeeded' : 'task:tool.signatureOptional');
+}
+
+export function TaskTools({ details: { task, worksheet, counts } }: { details: TaskDetails }): ReactElement {
+  const { t } = useTranslation();
+  const noteTexts = compact([
+    counts.notes > 0 && t('task:tool.noteCount', { count: counts.notes }),
+    counts.documents > 0 && t('task:tool.documentCount', { count: counts.documents }),
+  ]);
+  const tools: Tool[] = [
+    { routeName: 'Worksheet', icon: 'clipboard-text-outline', stateText: describeWorksheet(worksheet, t) },
+    { routeName: 'Photos', icon: 'camera-outline', stateText: t('task:tool.photoCount', { count: counts.photos }) },
+    { routeName: 'Scan', icon: 'barcode-scan', stateText: t('task:tool.scanHint') },
+    { routeName: 'Parts', icon: 'nut', stateText: t('task:tool.partCount', { count: counts.partLines }) },
+    { routeName: 'Notes', icon: 'message-text-outline', stateText: noteTexts.join(', ') || t('task:tool.noNotes') },
+    { routeName: 'History', icon: 'history', stateText: t('task:tool.historyCount', { count: counts.historyEntries }) },
+    { routeName: 'Time', icon: 'timer-edit-outline', stateText: t('task:tool.timeHint') },
+    { routeName: 'SignOff', icon: 'draw-pen', stateText: describeSignature(worksheet, t) },
+  ];
+  return (
+    <View style={styles.grid}>
+      {tools.map((tool) => (
+        <ToolTile key={tool.routeName} {...tool} taskId={task.id} />
+      ))}
+    </View>
+  );
+}
+
+interface Tool {
+  routeName: 'Worksheet' | 'Photos' | 'Scan' | 'Parts' | 'Notes' | 'History' | 'Time' | 'SignOff';
+  icon: IconName;
+  stateText: string;
+}
+
+function ToolTile({ routeName, icon, stateText, taskId }: Tool & { taskId: TaskId }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const name = t(`task:tool.name.${routeName}`);
+  return (
+    <Tile
+      hasChamfer
+      accessibilityLabel={`${name}, ${stateText}`}
+      onPress={() => navigation.navigate(routeName, { taskId })}
+      style={[styles.tool, { flexBasis: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%' }]}
+    >
+      <Row>
+        <Icon name={icon} />
+        <Text variant="fieldLabel">{name}</Text>
+      </Row>
+      <Text variant="caption" color="secondaryText">
+        {stateText}
+      </Text>
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tool: { flexGrow: 1, gap: SPACING.xs },
+});
