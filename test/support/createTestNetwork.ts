@@ -28,9 +28,22 @@ export interface TestNetwork {
   loseRequests(predicate: RequestPredicate): void;
   /** The matching requests fail after the server has committed them. */
   loseResponses(predicate: RequestPredicate): void;
+  /** The matching requests get an `AccessError` with the message `Access denied`. */
+  denyAccess(predicate: RequestPredicate): void;
+  /** Resolves when the next matching request is made, with the function that lets it reach the server. */
+  holdRequest(predicate: RequestPredicate): Promise<() => void>;
   /** Removes the interceptors and empties `requests`. */
   reset(): void;
 }
+
+const ACCESS_ERROR_BODY = {
+  jsonrpc: '2.0',
+  error: {
+    code: 200,
+    message: 'Odoo Server Error',
+    data: { name: 'odoo.exceptions.AccessError', message: 'Access denied' },
+  },
+};
 
 function parseCall({ headers, body }: FetchRequest): Pick<RecordedRequest, 'model' | 'rpcMethod'> {
   if (!body || !headers['Content-Type']?.includes('json')) return {};
@@ -65,6 +78,22 @@ export function createTestNetwork(serverFetch: Fetch): TestNetwork {
       intercept(predicate, async (_request, forwardRequest) => {
         await forwardRequest();
         throw new TypeError('Network request failed');
+      }),
+    denyAccess: (predicate) => intercept(predicate, async () => Response.json(ACCESS_ERROR_BODY)),
+    holdRequest: (predicate) =>
+      new Promise((onHold) => {
+        let isPending = true;
+        intercept(
+          (request) => isPending && predicate(request),
+          async ({ signal }, forwardRequest) => {
+            isPending = false;
+            await new Promise<void>((releaseRequest, abortRequest) => {
+              signal.addEventListener('abort', abortRequest);
+              onHold(releaseRequest);
+            });
+            return forwardRequest();
+          },
+        );
       }),
     reset() {
       requests.length = 0;
