@@ -1,3 +1,8 @@
 const { nodeProject } = require('./nodeProject');
 
-module.exports = { ...nodeProject, testMatch: ['<rootDir>/test/e2e/**/*.test.ts'], testTimeout: 180_000 };
+module.exports = {
+  ...nodeProject,
+  globalSetup: '<rootDir>/test/jest/startPreview.js',
+  testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+  testTimeout: 420_000,
+};

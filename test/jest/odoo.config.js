@@ -4,4 +4,10 @@ if (!process.env.ODOO_URL) {
   throw new Error('test:odoo requires ODOO_URL, ODOO_DATABASE, ODOO_ADMIN_LOGIN and ODOO_ADMIN_PASSWORD');
 }
 
-module.exports = { ...nodeProject, testMatch: ['<rootDir>/test/contract/**/*.test.ts'], testTimeout: 300_000 };
+const { ODOO_ADAPTER = 'task' } = process.env;
+
+module.exports = {
+  ...nodeProject,
+  testMatch: ['<rootDir>/test/contract/*.test.ts', `<rootDir>/test/contract/${ODOO_ADAPTER}/*.test.ts`],
+  testTimeout: 300_000,
+};
