@@ -41,13 +41,12 @@ export function createBlocks(tagName: 'p' | 'li', texts: string[]): string {
 }
 
 export function insertLinesAfter({ block, lineBreak, segments }: HtmlLine, texts: string[]): Splice {
-  const source = texts.map((text) => `${escapeUTF8(text)}<br>`).join('');
-  if (lineBreak) return insertAfterNode(lineBreak, source);
+  if (lineBreak) return insertAfterNode(lineBreak, texts.map((text) => `${escapeUTF8(text)}<br>`).join(''));
   if (isParagraph(block)) return insertAfterNode(block, createBlocks(block.name === 'li' ? 'li' : 'p', texts));
 
   const lastSegment = segments.at(-1);
   if (!lastSegment) throw new RangeError('line has neither segments nor a lineBreak');
-  return insertAfterNode(lastSegment.node, `<br>${source}`);
+  return insertAfterNode(lastSegment.node, createBlocks('p', texts));
 }
 
 /** Removes the line's text, and its paragraph if that holds nothing else. */

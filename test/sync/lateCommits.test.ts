@@ -1,0 +1,56 @@
+import { deleteTimeEntry } from '../../src/actions/deleteTimeEntry';
+import { listConflicts } from '../../src/database/outbox/fieldEdits';
+import { listTimeEntries } from '../../src/database/timeEntries';
+import { createInspectionContext, isCreateRequest, isUpdateRequest } from '../support/createInspectionContext';
+
+/** Syncs while the matching request fails on the phone. Returns a function that lets it reach the server. */
+async function syncWithDelayedRequest({ network, runSync }, predicate) {
+  let commitRequest;
+  network.intercept(predicate, async (_request, forwardRequest) => {
+    commitRequest = forwardRequest;
+    throw new TypeError('Network request failed');
+  });
+  await runSync();
+  network.reset();
+  return commitRequest;
+}
+
+test('a create that commits after its retry adds no record', async () => {
+  const phone = await createInspectionContext();
+  await phone.logHours(2);
+  const commitRequest = await syncWithDelayedRequest(phone, isCreateRequest);
+  await phone.runSync();
+
+  await commitRequest();
+
+  expect(phone.office.listTimeEntries(phone.recordId)).toHaveLength(1);
+});
+
+test('a create that commits after the deletion of its record is deleted again', async () => {
+  const phone = await createInspectionContext();
+  await phone.logHours(2);
+  const commitRequest = await syncWithDelayedRequest(phone, isCreateRequest);
+  await deleteTimeEntry(phone.context, (await listTimeEntries(phone.context.database, phone.taskId))[0]);
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(phone.office.listTimeEntries(phone.recordId)).toEqual([]);
+  expect(await listTimeEntries(phone.context.database, phone.taskId)).toEqual([]);
+});
+
+test('a write that commits over a newer one raises a conflict that holds the newer value', async () => {
+  const phone = await createInspectionContext();
+  await phone.saveValue('x_model', 'older');
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  await phone.saveValue('x_model', 'newer');
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(await listConflicts(phone.context.database)).toMatchObject([
+    { localValue: 'newer', conflict: { serverValue: 'older' } },
+  ]);
+});
