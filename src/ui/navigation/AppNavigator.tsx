@@ -3,10 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { useAccount } from '../hooks/useAccount';
+import { ConflictsScreen } from '../screens/conflicts/ConflictsScreen';
+import { DescriptionScreen } from '../screens/description/DescriptionScreen';
 import { ScreenErrorBoundary } from '../screens/failure/ScreenErrorBoundary';
 import { FirstSyncScreen } from '../screens/firstSync/FirstSyncScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { CatalogueScreen } from '../screens/parts/CatalogueScreen';
 import { PartsScreen } from '../screens/parts/PartsScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -46,6 +49,9 @@ export function AppNavigator(): ReactElement | null {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SignOut" component={SignOutScreen} />
             <Stack.Screen name="Task" component={TaskScreen} />
+            <Stack.Screen name="Description" component={DescriptionScreen} />
+            <Stack.Screen name="Outbox" component={OutboxScreen} />
+            <Stack.Screen name="Conflicts" component={ConflictsScreen} />
             <Stack.Screen name="Time" component={TimeScreen} />
             <Stack.Screen name="Parts" component={PartsScreen} />
             <Stack.Screen name="Catalogue" component={CatalogueScreen} />
