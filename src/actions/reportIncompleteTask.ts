@@ -23,9 +23,9 @@ export async function reportIncompleteTask(
   const text = `${headline}\n${comment.trim()}`.trim();
 
   return database.transaction().execute(async (transaction) => {
-    if (!(await withdrawCompletion(transaction, taskId))) return { outcome: 'taskDone' };
     const timerResult = await stopRunningTimer(transaction, clock, taskId);
     if (timerResult.outcome === 'needsRealEnd') return timerResult;
+    if (!(await withdrawCompletion(transaction, taskId))) return { outcome: 'taskDone' };
 
     const createdAt = clock.getTime();
     await insertNote(transaction, { id: crypto.createUuid(), taskId, kind: 'incomplete', text, createdAt });

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { Message, Note } from '../domain/note';
 import type { TaskId } from '../domain/task';
 import type { Database } from './Database';
@@ -35,4 +37,12 @@ export async function listTaskMessages(database: Database, taskId: TaskId): Prom
     .where('id', 'not in', ownMessageIds)
     .orderBy('createdAt')
     .execute();
+}
+
+export type NoteOrMessage = WithSyncState<Note> | Message;
+
+/** Lists what anyone has written on a task, newest first. */
+export async function listNotesAndMessages(database: Database, taskId: TaskId): Promise<NoteOrMessage[]> {
+  const items = [...(await listTaskMessages(database, taskId)), ...(await listNotes(database, taskId))];
+  return sortBy(items, ['createdAt']).reverse();
 }

@@ -1,3 +1,4 @@
+import type { PhotoTarget } from '../domain/photo';
 import { INITIAL_CURSOR, type HistoryCursor, type PullCursor } from '../domain/pullCursor';
 import type { TaskId } from '../domain/task';
 import type { Schedule, TaskChange } from '../domain/taskChanges';
@@ -8,6 +9,8 @@ import { decodeJson, encodeJson } from './tables/columnTypes';
 /** The technician's preferences, and what one sync leaves for the next. */
 interface Settings {
   isWifiOnly: boolean;
+  /** Set while the camera is open. */
+  pendingPhotoTarget: PhotoTarget | null;
   /** The changes that the technician has not dismissed yet. */
   taskChanges: TaskChange[];
   /** The schedule at the last pull. `null` before the first. */
@@ -24,6 +27,7 @@ interface Settings {
 
 const DEFAULT_SETTINGS: Settings = {
   isWifiOnly: false,
+  pendingPhotoTarget: null,
   taskChanges: [],
   schedule: null,
   downloadedTaskIds: [],

@@ -34,6 +34,10 @@ export function isPhoto<Item extends Attachment>(attachment: Item): attachment i
   return attachment.kind === 'found' || attachment.kind === 'fitted';
 }
 
+export function hasLocalFile(photo: Photo): boolean {
+  return photo.origin === 'phone' || photo.downloadState === 'downloaded';
+}
+
 /** Whether both phones and browsers can decode a file of `mimeType` as a bitmap. */
 export function isBitmapType(mimeType: string): boolean {
   return /^image\/(jpeg|png|gif|webp)$/.test(mimeType);

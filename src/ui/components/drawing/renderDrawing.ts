@@ -1,11 +1,12 @@
 import {
+  FilterMode,
   ImageFormat,
+  MipmapMode,
   PaintStyle,
   Skia,
   StrokeCap,
   StrokeJoin,
   type SkCanvas,
-  type SkImage,
 } from '@shopify/react-native-skia';
 
 import { MAX_SIGNATURE_EDGE } from '../../../domain/drawing/signatureRules';
@@ -13,10 +14,14 @@ import { limitLongEdge, type Size } from '../../../domain/drawing/size';
 import { getStrokeBounds, getStrokePath, type Stroke } from '../../../domain/drawing/stroke';
 import { MAX_PHOTO_EDGE, PHOTO_QUALITY } from '../../../domain/photo';
 
+/** Strokes on a photo are relative to its width, so they keep their position when the phone is rotated. */
+export const ANNOTATION_WIDTH = 1000;
+
+export const IMAGE_BACKGROUND = 'white';
 const SIGNATURE_MARGIN = 12;
 const SIGNATURE_PIXEL_RATIO = 3;
 
-/** Returns a PNG of `strokes`, cropped to them. Its background is white, so it also shows in Odoo's dark theme. */
+/** Returns a PNG of `strokes`, cropped to them. It is black on white, whatever the theme of the phone or of Odoo. */
 export function renderSignature(strokes: Stroke[]): Uint8Array {
   const bounds = getStrokeBounds(strokes);
   const width = bounds.width + 2 * SIGNATURE_MARGIN;
@@ -25,20 +30,24 @@ export function renderSignature(strokes: Stroke[]): Uint8Array {
     { width: width * SIGNATURE_PIXEL_RATIO, height: height * SIGNATURE_PIXEL_RATIO },
     MAX_SIGNATURE_EDGE,
   );
+  const blackStrokes = strokes.map((stroke) => ({ ...stroke, color: 'black' }));
   return encodeImage(pixelSize, ImageFormat.PNG, (canvas) => {
     canvas.scale(pixelSize.width / width, pixelSize.height / height);
     canvas.translate(SIGNATURE_MARGIN - bounds.x, SIGNATURE_MARGIN - bounds.y);
-    drawStrokes(canvas, strokes);
+    drawStrokes(canvas, blackStrokes);
   });
 }
 
-/** Returns a JPEG of `photo` with `strokes`, which were drawn while it was shown at `displaySize`. */
-export function renderAnnotatedPhoto(photo: SkImage, displaySize: Size, strokes: Stroke[]): Uint8Array {
-  const photoSize = { width: photo.width(), height: photo.height() };
-  const pixelSize = limitLongEdge(photoSize, MAX_PHOTO_EDGE);
+/** Returns a JPEG of the encoded photo with `strokes`, in whose units the photo is `ANNOTATION_WIDTH` wide. */
+export function renderAnnotatedPhoto(photoBytes: Uint8Array, strokes: Stroke[]): Uint8Array {
+  const photo = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(photoBytes));
+  if (!photo) throw new Error(`Skia cannot decode photoBytes of length ${photoBytes.length}`);
+  const pixelSize = limitLongEdge({ width: photo.width(), height: photo.height() }, MAX_PHOTO_EDGE);
   return encodeImage(pixelSize, ImageFormat.JPEG, (canvas) => {
-    canvas.drawImageRect(photo, { x: 0, y: 0, ...photoSize }, { x: 0, y: 0, ...pixelSize }, Skia.Paint());
-    canvas.scale(pixelSize.width / displaySize.width, pixelSize.height / displaySize.height);
+    const source = Skia.XYWHRect(0, 0, photo.width(), photo.height());
+    const target = Skia.XYWHRect(0, 0, pixelSize.width, pixelSize.height);
+    canvas.drawImageRectOptions(photo, source, target, FilterMode.Linear, MipmapMode.Linear);
+    canvas.scale(pixelSize.width / ANNOTATION_WIDTH, pixelSize.width / ANNOTATION_WIDTH);
     drawStrokes(canvas, strokes);
   });
 }
@@ -48,7 +57,7 @@ function encodeImage({ width, height }: Size, format: ImageFormat, draw: (canvas
   if (!surface) throw new Error(`Skia cannot allocate a surface of width ${width} and height ${height}`);
   try {
     const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('white'));
+    canvas.clear(Skia.Color(IMAGE_BACKGROUND));
     draw(canvas);
     return surface.makeImageSnapshot().encodeToBytes(format, PHOTO_QUALITY * 100);
   } finally {

@@ -1,0 +1,35 @@
+import { formatFieldValue } from '../formatFieldValue';
+import { isStoredFile } from '../storedFile';
+import type { Answer } from '../worksheet/evaluateField';
+import { listVisibleAnswers, type WorksheetState } from '../worksheet/worksheetState';
+import type { Localization, SummaryLine, SummarySection } from './workSummary';
+
+/** Groups the visible answers by section, in view order. A section without a title takes the template's name. */
+export function summarizeAnswers(worksheet: WorksheetState, localization: Localization): SummarySection[] {
+  const sections: SummarySection[] = [];
+  for (const answer of listVisibleAnswers(worksheet)) {
+    const title = answer.sectionTitle ?? worksheet.template?.name ?? '';
+    const lines =
+      answer.field.type === 'one2many' ? summarizeRows(answer, localization) : [summarizeAnswer(answer, localization)];
+    const lastSection = sections.at(-1);
+    if (lastSection?.title === title) lastSection.lines.push(...lines);
+    else sections.push({ title, lines });
+  }
+  return sections;
+}
+
+function summarizeAnswer({ field, value }: Answer, localization: Localization): SummaryLine {
+  const file = isStoredFile(value) ? value : undefined;
+  return { label: field.label, value: formatFieldValue(field, value, localization), file };
+}
+
+/** Returns one line for the text cells of each row, and one for each of its files. */
+function summarizeRows({ field, rows }: Answer, localization: Localization): SummaryLine[] {
+  return rows.flatMap(({ cells }, index) => {
+    const label = `${field.label} ${index + 1}`;
+    const cellLines = cells.map((cell) => summarizeAnswer(cell, localization)).filter((line) => line.value !== '');
+    const texts = cellLines.filter((line) => !line.file).map((line) => `${line.label}: ${line.value}`);
+    const fileLines = cellLines.filter((line) => line.file).map((line) => ({ ...line, label, detail: line.label }));
+    return [{ label, value: texts.join('\n') }, ...fileLines];
+  });
+}

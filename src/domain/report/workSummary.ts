@@ -1,0 +1,35 @@
+import type { StoredFile } from '../storedFile';
+import type { Timestamp } from '../time';
+import type { Translate } from '../translate';
+
+export interface Localization {
+  locale: string;
+  translate: Translate;
+}
+
+export interface SummaryLine {
+  label: string;
+  /** A second line under the label. */
+  detail?: string;
+  value: string;
+  /** The image, signature or file that `value` names. */
+  file?: StoredFile;
+  /** The local UUID of the record that the line shows, if that record is sent by itself. */
+  entityId?: string;
+  isTotal?: boolean;
+}
+
+export interface SummarySection {
+  title: string;
+  lines: SummaryLine[];
+}
+
+/** The work on one task as formatted text. The sign-off screen, the service report and the export all show it. */
+export interface WorkSummary {
+  taskName: string;
+  /** The time up to which a running timer is counted. */
+  preparedAt: Timestamp;
+  /** The customer, the address and the technician. */
+  headerLines: SummaryLine[];
+  sections: SummarySection[];
+}
