@@ -45,7 +45,7 @@ export interface OutboxOperation<Type extends EntityType = EntityType> extends E
   operationType: OperationType;
   /** Incremented by every edit, so that an edit during a push is not acknowledged with it. */
   revision: number;
-  /** The number of sends that were started. Above 0, the record may exist on the server. */
+  /** The number of sends that may have committed. Above 0, the record may exist on the server. */
   attemptCount: number;
   /** The number of consecutive retryable failures, from which the backoff follows. */
   failureCount: number;

@@ -24,10 +24,10 @@ export async function editRecord(
   if (isEqual(baseValue, localValue)) return;
   await writeLocalValues(transaction, reference, { [field.key]: localValue });
   await enqueueOperation(transaction, reference, 'update');
-  // An unsent create will carry the new value, except that of a worksheet row, which cannot carry every type.
-  if (reference.entityType !== 'worksheetRow' && (await isUnsentCreate(transaction, reference))) return;
-
   const earlierEdit = await findFieldEdit(transaction, reference, field.key);
+  // An unsent create will carry the new value, except that of a worksheet row, which cannot carry every type.
+  if (!earlierEdit && reference.entityType !== 'worksheetRow' && (await isUnsentCreate(transaction, reference))) return;
+
   const edit: FieldEdit = {
     ...(earlierEdit ?? { ...reference, baseValue, attemptedValues: [], conflict: null }),
     field: pick(field, ['key', 'label', 'type', 'options', 'decimalDigitCount']),

@@ -62,6 +62,15 @@ export async function incrementAttemptCount(database: Database, operationId: num
     .execute();
 }
 
+/** Takes back an attempt that the server definitely refused. */
+export async function decrementAttemptCounts(database: Database, entityIds: string[]): Promise<void> {
+  await database
+    .updateTable('outboxOperation')
+    .set((expression) => ({ attemptCount: expression('attemptCount', '-', 1) }))
+    .where('entityId', 'in', entityIds)
+    .execute();
+}
+
 export async function setOperationType(
   database: Database,
   operationId: number,

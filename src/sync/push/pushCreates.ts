@@ -5,6 +5,7 @@ import { hasFieldEdits, listFieldEdits, storeFieldEdit } from '../../database/ou
 import { getLocalRecord, setServerId } from '../../database/outbox/localRecords';
 import {
   acknowledgeOperation,
+  decrementAttemptCounts,
   findOperation,
   incrementAttemptCount,
   setOperationType,
@@ -52,7 +53,11 @@ export async function sendCreates(
     .transaction()
     .execute((transaction) => startAttempts(run, transaction, operations));
   if (records.length === 0) return;
-  const serverIds = await collection.createRecords(records);
+  const serverIds = await collection.createRecords(records).catch(async (error: unknown) => {
+    const entityIds = records.map((record) => record.id);
+    if (error instanceof RejectedError) await decrementAttemptCounts(run.database, entityIds);
+    throw error;
+  });
   const serverIdsByEntityId = new Map(records.map((record, index) => [record.id, serverIds[index]]));
 
   await run.database.transaction().execute(async (transaction) => {
