@@ -12,14 +12,22 @@ import { installMail } from './modules/mail';
 import { installProducts } from './modules/product';
 import { installProject } from './modules/project';
 import { installSalesOrderRoute } from './modules/salesOrder';
+import { uninstallTaskFieldService } from './modules/taskFieldService';
 import { installTimesheets } from './modules/timesheet';
 import { createOffice } from './office/createOffice';
 import type { Office } from './office/Office';
+import { ocaVariant } from './office/ocaVariant';
+import { planningVariant } from './office/planningVariant';
 import { taskVariant } from './office/taskVariant';
 import { runTransaction, type Environment, type Registry } from './orm/Environment';
 import { createSampleData } from './sampleData/createSampleData';
 
-const VARIANTS = { task: taskVariant, none: { ...taskVariant, install: () => undefined } };
+const VARIANTS = {
+  task: taskVariant,
+  oca: ocaVariant,
+  planning: planningVariant,
+  none: { ...taskVariant, install: () => undefined },
+};
 
 export interface FakeOdooOptions extends HostingOptions {
   /** The server's clock, in milliseconds since the epoch. */
@@ -41,6 +49,8 @@ export interface FakeOdooServer {
   handleRequest(request: HttpRequest): HttpResponse;
   expireSessions(): void;
   getTotpCode(userId: number): string;
+  /** Replaces the `task` variant, whose jobs stay as plain project tasks. `office` then works on the new model. */
+  upgradeTo(variant: 'oca' | 'planning'): void;
 }
 
 function installModules(environment: Environment, options: FakeOdooOptions): void {
@@ -79,7 +89,16 @@ export function createFakeOdooServer(options: FakeOdooOptions): FakeOdooServer {
     return response;
   }
 
+  function upgradeTo(variant: 'oca' | 'planning'): void {
+    runTransaction(registry, ADMINISTRATOR_USER_ID, (environment) => {
+      uninstallTaskFieldService(environment);
+      VARIANTS[variant].install(environment);
+    });
+    Object.assign(office, createOffice(registry, VARIANTS[variant]));
+  }
+
   return {
+    upgradeTo,
     credentials: TECHNICIAN_CREDENTIALS,
     office,
     fetch: createFetch(handleRequest),

@@ -57,6 +57,7 @@ const PARTNER = defineReferenceModel('res.partner', 'Contact', {
     relation: 'res.partner',
     computeValue: getCommercialPartnerId,
   },
+  user_ids: { type: 'one2many', string: 'Users', relation: 'res.users', relation_field: 'partner_id' },
   phone: { type: 'char', string: 'Phone' },
   email: { type: 'char', string: 'Email' },
   street: { type: 'char', string: 'Street' },

@@ -47,8 +47,10 @@ export interface EquipmentValues {
 /** One of Odoo's Field Service modules, and how the office works in it. */
 export interface FieldServiceVariant {
   taskModel: string;
-  /** The many2one from a timesheet line to its job. */
-  timesheetTaskField: string;
+  /** The many2one from a timesheet line to its job, or `null` where the app writes no timesheets. */
+  timesheetTaskField: string | null;
+  /** The write that archives a job, or the nearest that its model has. */
+  archivalValues: Values;
   install(environment: Environment): void;
   /** A value that is `undefined` stays `undefined`, which a write ignores. */
   convertTaskValues(environment: Environment, values: Partial<TaskValues>): Values;

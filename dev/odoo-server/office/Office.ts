@@ -46,6 +46,7 @@ export interface Office {
   listWorksheets(taskId: number): Values[];
   setAnswers(taskId: number, answers: Values): void;
 
+  /** Includes the notes that the app writes in place of timesheet lines, which `listNotes` leaves out. */
   listTimeEntries(taskId: number): StoredRecord[];
   listOrderLines(taskId: number): StoredRecord[];
   setOrderQuantity(taskId: number, productId: number, quantity: number): void;

@@ -10,6 +10,7 @@ import { createRecord, deleteRecord, getContentFieldName, updateRecord } from '.
 import type { FieldServiceVariant } from './FieldServiceVariant';
 import { editTemplateArch } from './formViewTemplates';
 import type { Office } from './Office';
+import { convertTimeNotes, isTimeNote } from './timeNotes';
 
 const DEFAULT_TASK_DURATION_MS = 3_600_000;
 const TOTP_SECRET = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
@@ -19,7 +20,7 @@ function listRecords(environment: Environment, modelName: string, domain: Domain
 }
 
 export function createOffice(registry: Registry, variant: FieldServiceVariant): Office {
-  const { taskModel } = variant;
+  const { taskModel, timesheetTaskField } = variant;
 
   /** Makes each call of `action` one transaction of the administrator. */
   function bindAction<Arguments extends unknown[], Result>(
@@ -27,6 +28,10 @@ export function createOffice(registry: Registry, variant: FieldServiceVariant): 
   ): (...actionArguments: Arguments) => Result {
     return (...actionArguments) =>
       runTransaction(registry, ADMINISTRATOR_USER_ID, (environment) => action(environment, ...actionArguments));
+  }
+
+  function listMessages(taskId: number): StoredRecord[] {
+    return office.listRecords('mail.message', [['res_id', '=', taskId]]).filter(({ model }) => model === taskModel);
   }
 
   const office: Office = {
@@ -60,7 +65,7 @@ export function createOffice(registry: Registry, variant: FieldServiceVariant): 
     createTask: bindAction((environment, values = {}) => {
       const { name = 'Boiler service', userId = TECHNICIAN_USER_ID, plannedStart = registry.getTime() } = values;
       const { plannedEnd = plannedStart === null ? null : plannedStart + DEFAULT_TASK_DURATION_MS } = values;
-      const taskValues = { ...values, name, userId, plannedStart, plannedEnd };
+      const taskValues = { ...values, customerId: values.customerId ?? null, name, userId, plannedStart, plannedEnd };
       return createRecord(environment, taskModel, variant.convertTaskValues(environment, taskValues));
     }),
     updateTask: bindAction((environment, taskId, values) =>
@@ -68,7 +73,7 @@ export function createOffice(registry: Registry, variant: FieldServiceVariant): 
     ),
     completeTask: bindAction(variant.completeTask),
     cancelTask: bindAction(variant.cancelTask),
-    archiveTask: (taskId) => office.updateRecord(taskModel, taskId, { active: false }),
+    archiveTask: (taskId) => office.updateRecord(taskModel, taskId, variant.archivalValues),
     deleteTask: (taskId) => office.deleteRecord(taskModel, taskId),
     requireCompletionWizard: (taskId) => office.updateRecord(taskModel, taskId, { x_has_running_timer: true }),
     getTask: bindAction((environment, taskId) =>
@@ -90,12 +95,13 @@ export function createOffice(registry: Registry, variant: FieldServiceVariant): 
     listWorksheets: bindAction(variant.listWorksheets),
     setAnswers: bindAction(variant.setAnswers),
 
-    listTimeEntries: (taskId) =>
-      office.listRecords('account.analytic.line', [[variant.timesheetTaskField, '=', taskId]]),
+    listTimeEntries: (taskId) => [
+      ...(timesheetTaskField ? office.listRecords('account.analytic.line', [[timesheetTaskField, '=', taskId]]) : []),
+      ...convertTimeNotes(listMessages(taskId)),
+    ],
     listOrderLines: bindAction(listOrderLines),
     setOrderQuantity: bindAction(setOrderQuantity),
-    listNotes: (taskId) =>
-      office.listRecords('mail.message', [['res_id', '=', taskId]]).filter((note) => note.model === taskModel),
+    listNotes: (taskId) => listMessages(taskId).filter((message) => !isTimeNote(message)),
     postMessage(taskId, body) {
       const subtype_id = registry.externalIds.get('mail.mt_note')?.id;
       return office.createRecord('mail.message', { model: taskModel, res_id: taskId, body, subtype_id });

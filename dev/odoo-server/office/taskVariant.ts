@@ -25,6 +25,7 @@ function listAnswerRows(environment: Environment, templateId: unknown, taskId: n
 export const taskVariant: FieldServiceVariant = {
   taskModel: TASK_MODEL,
   timesheetTaskField: 'task_id',
+  archivalValues: { active: false },
   install: installTaskFieldService,
   convertTaskValues: (environment, values) => ({
     name: values.name,

@@ -4,10 +4,11 @@ import type { Environment } from './Environment';
 import { getEmptyValue } from './getFieldValue';
 import type { Field, Values } from './Model';
 import { OdooException, VALIDATION_ERROR, VALUE_ERROR } from './OdooException';
+import { convertProperties } from './properties';
 import { findRecord } from './registry';
 import { sanitizeHtml } from './sanitizeHtml';
 
-export const Command = { CREATE: 0, UNLINK: 3, LINK: 4, CLEAR: 5, SET: 6 };
+export const Command = { CREATE: 0, UPDATE: 1, UNLINK: 3, LINK: 4, CLEAR: 5, SET: 6 };
 
 function createValueError(field: Field, value: unknown): OdooException {
   return new OdooException(VALUE_ERROR, `Wrong value for ${field.type} '${field.string}': ${JSON.stringify(value)}`);
@@ -84,8 +85,7 @@ export function convertValue(environment: Environment, field: Field, value: unkn
     case 'many2many':
       return convertMany2many(environment, field, value, (currentValue ?? []) as unknown[]);
     case 'properties':
-      // Either form replaces the whole value, so a partial write clears the other properties.
-      return Array.isArray(value) ? Object.fromEntries(value.map((item: Values) => [item.name, item.value])) : value;
+      return convertProperties(value as Values | Values[]);
     case 'one2many':
     case 'properties_definition':
       return value;

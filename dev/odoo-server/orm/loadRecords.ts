@@ -49,7 +49,11 @@ function loadRow(environment: Environment, model: Model, columns: string[], row:
   const { registry, context } = environment;
   const cell = String(row[columns.indexOf('id')]);
   const externalId = cell.includes('.') ? cell : `__import__.${cell}`;
-  const record = findRecord(environment, model.name, registry.externalIds.get(externalId)?.id);
+  const reference = registry.externalIds.get(externalId);
+  const record = findRecord(environment, reference?.modelName, reference?.id);
+  if (record && reference?.modelName !== model.name) {
+    throw new OdooException(VALUE_ERROR, `External id ${externalId} belongs to the model ${reference?.modelName}`);
+  }
   if (record) {
     if (context.mode !== 'update' || !context.noupdate) updateRecord(environment, model.name, record.id, values);
     return record.id;

@@ -2,6 +2,7 @@ import type { Environment } from './Environment';
 import { getFieldValue, getNamePair } from './getFieldValue';
 import type { Model, StoredRecord, Values } from './Model';
 import { getField } from './registry';
+import { sanitizeHtml } from './sanitizeHtml';
 
 export interface PropertyDefinition {
   name: string;
@@ -12,7 +13,7 @@ export interface PropertyDefinition {
   selection?: [key: string, label: string][];
 }
 
-export function listPropertyDefinitions(
+function listPropertyDefinitions(
   environment: Environment,
   model: Model,
   record: StoredRecord,
@@ -28,6 +29,19 @@ function readPropertyValue(environment: Environment, definition: PropertyDefinit
   if (!definition.comodel || !value) return value;
   if (!Array.isArray(value)) return getNamePair(environment, definition.comodel, value);
   return value.map((id) => getNamePair(environment, definition.comodel, id)).filter(Boolean);
+}
+
+function convertPropertyValue({ type, value }: Values): unknown {
+  if (type === 'html' && value) return sanitizeHtml(String(value));
+  if (!Array.isArray(value)) return value;
+  return type === 'many2one' ? value[0] : value.map((item: unknown) => [item].flat()[0]);
+}
+
+/** Takes values by name, or the list that a read returns. Either replaces every property of the record. */
+export function convertProperties(properties: Values | Values[]): Values {
+  if (!Array.isArray(properties)) return properties;
+  const answeredProperties = properties.filter(({ value }) => value !== undefined);
+  return Object.fromEntries(answeredProperties.map((property) => [property.name, convertPropertyValue(property)]));
 }
 
 /** Returns each definition, with a `value` when the record stores one. */

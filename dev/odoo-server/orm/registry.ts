@@ -11,6 +11,7 @@ const AUTOMATIC_FIELDS: Record<string, Field> = {
   },
   create_uid: { type: 'many2one', string: 'Created by', relation: 'res.users', readonly: true },
   create_date: { type: 'datetime', string: 'Created on', readonly: true },
+  write_uid: { type: 'many2one', string: 'Last Updated by', relation: 'res.users', readonly: true },
   write_date: { type: 'datetime', string: 'Last Updated on', readonly: true },
 };
 

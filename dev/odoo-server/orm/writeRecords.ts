@@ -8,7 +8,7 @@ import { filterRecords, findRecord, getField, getModel, getRecord } from './regi
 
 function convertValues(environment: Environment, model: Model, values: Values, record: StoredRecord | null): Values {
   const storedValues: Values = {};
-  for (const [fieldName, value] of Object.entries(model.prepareValues?.(environment, values, record) ?? values)) {
+  for (const [fieldName, value] of Object.entries(values)) {
     const field = getField(model, fieldName);
     if (value === undefined || !isStoredField(field)) continue;
     storedValues[fieldName] = convertValue(environment, field, value, record?.[fieldName]);
@@ -65,25 +65,36 @@ function writeLinkedRecords(environment: Environment, model: Model, id: number, 
       storeFieldAttachment(bypassAccessChecks(environment), link, value);
     }
     if (field?.type !== 'one2many') continue;
-    for (const [commandType, , rowValues] of value as [number, number, Values][]) {
-      if (commandType !== Command.CREATE) {
-        throw new OdooException(VALUE_ERROR, `Unsupported command ${commandType} for one2many '${fieldName}'`);
-      }
-      createRecord(environment, String(field.relation), { ...rowValues, [String(field.relation_field)]: id });
+    const link = { [String(field.relation_field)]: id };
+    for (const [commandType, rowId, rowValues] of value as [number, number, Values][]) {
+      if (commandType === Command.CREATE) createRecord(environment, String(field.relation), { ...rowValues, ...link });
+      else if (commandType === Command.UPDATE) updateRecord(environment, String(field.relation), rowId, rowValues);
+      else throw new OdooException(VALUE_ERROR, `Unsupported command ${commandType} for one2many '${fieldName}'`);
     }
   }
 }
 
-export function createRecord(environment: Environment, modelName: string, values: Values): number {
+export function createRecord(environment: Environment, modelName: string, givenValues: Values): number {
   const model = getModel(environment, modelName);
   checkModelAccess(environment, model, 'create');
-  const { userId, startDatetime } = environment;
+  const { userId, startDatetime, context } = environment;
+  const values = model.prepareValues?.(environment, givenValues, null) ?? givenValues;
   const storedValues = convertValues(environment, model, values, null);
   const id = model.records.length;
-  const record: StoredRecord = { id, create_uid: userId, create_date: startDatetime, write_date: startDatetime };
+  const record: StoredRecord = {
+    id,
+    create_uid: userId,
+    create_date: startDatetime,
+    write_uid: userId,
+    write_date: startDatetime,
+  };
   for (const [fieldName, field] of Object.entries(model.fields)) {
     if (!isStoredField(field)) continue;
-    record[fieldName] ??= storedValues[fieldName] ?? field.getDefault?.(environment) ?? getEmptyValue(field);
+    record[fieldName] ??=
+      storedValues[fieldName] ??
+      context[`default_${fieldName}`] ??
+      field.getDefault?.(environment) ??
+      getEmptyValue(field);
   }
   checkRecordAccess(environment, model, record, 'create');
   storeRecord(environment, model, record, record);
@@ -92,12 +103,18 @@ export function createRecord(environment: Environment, modelName: string, values
   return id;
 }
 
-export function updateRecord(environment: Environment, modelName: string, id: number, values: Values): void {
+export function updateRecord(environment: Environment, modelName: string, id: number, givenValues: Values): void {
   const model = getModel(environment, modelName);
   const record = getRecord(environment, modelName, id);
   checkRecordAccess(environment, model, record, 'write');
+  const values = model.prepareValues?.(environment, givenValues, record) ?? givenValues;
   const storedValues = convertValues(environment, model, values, record);
-  storeRecord(environment, model, { ...record, write_date: environment.startDatetime, ...storedValues }, storedValues);
+  storeRecord(
+    environment,
+    model,
+    { ...record, write_uid: environment.userId, write_date: environment.startDatetime, ...storedValues },
+    storedValues,
+  );
   writeLinkedRecords(environment, model, id, values);
 }
 
