@@ -26,6 +26,13 @@ export interface Account extends ServerAddress {
 
 export type EditableTaskField = 'description' | 'stage' | 'signature';
 
+export interface ProbedField {
+  type: string;
+  /** The label, in the user's language. */
+  string: string;
+  selection?: [key: string, label: string][];
+}
+
 /** What a probe of the server found. */
 export interface ServerProfile {
   /** The model that holds the jobs. */
@@ -35,4 +42,6 @@ export interface ServerProfile {
   hasSalesOrderRoute: boolean;
   /** By model, the probed field names that the user can read. Only `odoo/` interprets it. */
   modelFields: Record<string, string[]>;
+  /** The descriptions of `modelFields`, by model and field name. Only `odoo/` interprets it. */
+  fieldDescriptions: Record<string, Record<string, ProbedField>>;
 }

@@ -1,5 +1,6 @@
 import type { FieldValue } from './field';
 import type { TaskId } from './task';
+import type { Timestamp } from './time';
 
 /** The description of a file. Two files with the same `checksum` are equal. */
 export interface StoredFile {
@@ -13,6 +14,8 @@ export interface StoredFile {
   downloadSource?: string;
   /** Present for a signature. */
   signerName?: string;
+  /** Present for the customer's signature on the phone that took it. */
+  signedAt?: Timestamp;
 }
 
 /** Returns the relative path of the directory that holds every file of a task. */

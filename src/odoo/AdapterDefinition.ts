@@ -5,6 +5,7 @@ import type { Domain } from './orm/searchRecords';
 
 /** Field names by model. */
 export type ModelFields = ServerProfile['modelFields'];
+export type FieldDescriptions = ServerProfile['fieldDescriptions'];
 
 /** How to recognize one of Odoo's job models, and how to work with it. */
 export interface AdapterDefinition {
@@ -12,7 +13,10 @@ export interface AdapterDefinition {
   /** The fields whose presence the probe records, for `detectCapabilities` and `hasField`. */
   probedFields: ModelFields;
   /** Returns `null` when `taskModel` holds no Field Service jobs on this server. */
-  detectCapabilities(modelFields: ModelFields): Pick<ServerProfile, 'editableTaskFields' | 'hasSalesOrderRoute'> | null;
+  detectCapabilities(
+    modelFields: ModelFields,
+    fieldDescriptions: FieldDescriptions,
+  ): Pick<ServerProfile, 'editableTaskFields' | 'hasSalesOrderRoute'> | null;
   /** Selects the jobs of a user. */
   getAssignmentDomain(userId: number): Domain;
   createAdapter(context: GatewayContext): FieldServiceAdapter;

@@ -1,4 +1,5 @@
-import type { Account } from '../domain/account';
+import type { Account, ProbedField } from '../domain/account';
+import type { Clock } from '../platform/Clock';
 import type { Crypto } from '../platform/Crypto';
 import type { OdooClient } from './client/OdooClient';
 import type { ReadTaskFile } from './OdooGateway';
@@ -8,7 +9,12 @@ export interface GatewayContext {
   client: OdooClient;
   account: Pick<Account, 'userId' | 'serverProfile'>;
   readTaskFile: ReadTaskFile;
+  clock: Pick<Clock, 'getTime'>;
   crypto: Pick<Crypto, 'computeSha1'>;
+}
+
+export function findProbedField({ account }: GatewayContext, model: string, fieldName: string): ProbedField | null {
+  return account.serverProfile.fieldDescriptions[model]?.[fieldName] ?? null;
 }
 
 /** Tells whether the probe found `fieldName`, which must be among the probed fields of `model`. */

@@ -8,7 +8,7 @@ import type { Stage, Task, TaskId } from '../domain/task';
 import type { TimeRange, Timestamp } from '../domain/time';
 import type { TimeEntry, TimeEntryValues } from '../domain/timeEntry';
 import type { TemplateField, WorksheetTemplate } from '../domain/worksheet/template';
-import type { RecordCollection, ServerRecord } from './ServerRecord';
+import type { RecordCollection, ServerRecord, UpdatableRecord } from './ServerRecord';
 
 export interface TaskListing {
   tasks: Task[];
@@ -67,7 +67,7 @@ export interface FieldServiceAdapter {
   /** Lists the worksheets that exist on the server for these tasks. */
   listWorksheets(template: WorksheetTemplate, taskIds: TaskId[]): Promise<ServerWorksheet[]>;
   /** Reads every writable field of the task's worksheet, which it first creates, idempotently, if there is none. */
-  openWorksheet(taskId: TaskId, template: WorksheetTemplate): Promise<ServerRecord>;
+  openWorksheet(taskId: TaskId, template: WorksheetTemplate): Promise<UpdatableRecord>;
   /** The values are `TimeEntryValues`. */
   timeEntries: RecordCollection;
   /** Lists the user's own time entries. */

@@ -2,11 +2,14 @@ import type { FieldValues } from '../domain/field';
 import type { Task, TaskId } from '../domain/task';
 
 /** A record as it was just read. It is the only way to write to a record, so every write follows a re-read. */
-export interface ServerRecord {
+export interface UpdatableRecord {
   serverId: number;
   values: FieldValues;
   /** Writes only `changedValues`, in its first request. Returns `values` as the server holds them afterwards. */
   updateRecord(changedValues: FieldValues): Promise<FieldValues>;
+}
+
+export interface ServerRecord extends UpdatableRecord {
   deleteRecord(): Promise<void>;
 }
 

@@ -7,6 +7,7 @@ import { createNoteCollection, listMessages } from './models/messages';
 import { countProducts, createSalesOrderRoute, listProducts } from './models/products';
 import { createWorksheetRowCollection } from './models/worksheetRows';
 import type { OdooGateway } from './OdooGateway';
+import { parseDataUrl } from './orm/dataUrl';
 import { findCreatedRecord } from './orm/loadRecords';
 
 /** Returns the gateway for one sync run, with the adapter that the account's server profile selects. */
@@ -26,7 +27,7 @@ export function createOdooGateway(context: GatewayContext): OdooGateway {
     listChoices: (field, limit) => listChoices(context, field, limit),
     listMessages: (taskIds) => listMessages(context, taskIds),
     listDocuments: (taskIds) => listDocuments(context, taskIds),
-    downloadFile: (downloadSource) => downloadFile(client, downloadSource),
+    downloadFile: async (source) => parseDataUrl(source)?.content ?? downloadFile(client, source),
     countProducts: () => countProducts(client),
     listProducts: (page) => listProducts(client, page),
   };

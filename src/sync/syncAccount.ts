@@ -94,6 +94,7 @@ function createSyncRun(
     gateway: createOdooGateway({
       client,
       account,
+      clock,
       crypto,
       readTaskFile: (taskId, file) => fileStore.readFile(getFilePath(taskId, file)),
     }),

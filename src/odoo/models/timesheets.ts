@@ -20,14 +20,18 @@ const EMPTY_NAME = '/';
 
 const timesheetSchema = z.object({ id: z.number(), date: z.iso.date(), unit_amount: z.number(), name: optionalText });
 
-function decodeTimesheet({ date, unit_amount: hours, name }: z.infer<typeof timesheetSchema>): TimeEntryValues {
+export function decodeTimesheet({
+  date,
+  unit_amount: hours,
+  name,
+}: Omit<z.infer<typeof timesheetSchema>, 'id'>): TimeEntryValues {
   if (name?.startsWith(TRAVEL_PREFIX)) {
     return { date, hours, isTravel: true, description: name.slice(TRAVEL_PREFIX.length).trimStart() || null };
   }
   return { date, hours, isTravel: false, description: name === EMPTY_NAME ? null : name };
 }
 
-function formatName({ isTravel, description }: TimeEntryValues): string {
+export function formatTimesheetName({ isTravel, description }: TimeEntryValues): string {
   if (isTravel) return description ? `${TRAVEL_PREFIX} ${description}` : TRAVEL_PREFIX;
   return description || EMPTY_NAME;
 }
@@ -43,7 +47,7 @@ export function createTimesheetCollection(context: GatewayContext, taskField: st
       return {
         ...('date' in changedValues && { date: entry.date }),
         ...('hours' in changedValues && { unit_amount: entry.hours }),
-        ...(('description' in changedValues || 'isTravel' in changedValues) && { name: formatName(entry) }),
+        ...(('description' in changedValues || 'isTravel' in changedValues) && { name: formatTimesheetName(entry) }),
       };
     },
     getCreationCells: (task) => ({

@@ -12,6 +12,10 @@ export interface FieldMapping extends Pick<FieldDefinition, 'key' | 'type'> {
   fileNameKey?: string;
   /** The char field that holds a signature's `signerName`. */
   signerNameKey?: string;
+  /** The datetime field that receives a signature's `signedAt`. */
+  signedAtKey?: string;
+  /** Whether the server stores this `html` value as plain text. */
+  isPlainText?: boolean;
 }
 
 export interface RecordMapping {

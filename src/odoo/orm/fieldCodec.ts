@@ -15,7 +15,7 @@ const noValue = z
 
 const REPLACE_LINKS_COMMAND = 6;
 
-const VALUE_SCHEMAS: Record<FieldType, z.ZodType<FieldValue>> = {
+export const VALUE_SCHEMAS: Record<FieldType, z.ZodType<FieldValue>> = {
   text: optionalText,
   multiline: optionalText,
   html: optionalHtml,

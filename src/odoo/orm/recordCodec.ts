@@ -1,12 +1,15 @@
 import { fromByteArray } from 'base64-js';
 
-import type { FieldValues } from '../../domain/field';
+import type { FieldValue, FieldValues } from '../../domain/field';
+import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
+import { createBlocks } from '../../domain/html/lineSplices';
 import type { StoredFile } from '../../domain/storedFile';
 import type { TaskId } from '../../domain/task';
 import type { GatewayContext } from '../GatewayContext';
 import { decodeValue, encodeValue } from './fieldCodec';
 import { decodeFile, listFieldAttachments, type FieldAttachment } from './fileValues';
 import { getFieldName, isFileField, type FieldMapping, type RawRecord, type RecordMapping } from './RecordMapping';
+import { formatDatetime } from './valueSchemas';
 
 /** Decodes `records`, in order. It sends one request when any of them holds a file. */
 export async function decodeRecords<Raw extends RawRecord>(
@@ -40,9 +43,14 @@ async function decodeFields(
     values[field.key] =
       isFileField(field) && serverValue
         ? await decodeFile(context, { model, field, record }, attachments)
-        : decodeValue(field.type, serverValue);
+        : decodeFieldValue(field, serverValue);
   }
   return values;
+}
+
+function decodeFieldValue({ type, isPlainText }: FieldMapping, serverValue: unknown): FieldValue {
+  const value = decodeValue(type, serverValue);
+  return isPlainText && typeof value === 'string' ? createBlocks('p', value.split(/\r?\n/)) : value;
 }
 
 /** Returns the server values, by field name, of the `fields` that `values` has. A file becomes base64. */
@@ -61,6 +69,9 @@ export async function encodeValues(
       serverValues[getFieldName(field)] = file ? fromByteArray(await readTaskFile(taskId, file)) : false;
       if (field.fileNameKey) serverValues[field.fileNameKey] = file?.fileName ?? false;
       if (field.signerNameKey) serverValues[field.signerNameKey] = file?.signerName ?? false;
+      if (field.signedAtKey) serverValues[field.signedAtKey] = file?.signedAt ? formatDatetime(file.signedAt) : false;
+    } else if (field.isPlainText && typeof value === 'string') {
+      serverValues[getFieldName(field)] = convertHtmlToText(value);
     } else {
       serverValues[getFieldName(field)] = encodeValue(field.type, value);
     }

@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createTaskId } from '../../domain/task';
@@ -7,8 +7,9 @@ import { hasField, type GatewayContext } from '../GatewayContext';
 import type { ReadAnswers } from '../models/createAnswerReader';
 import { readCommercialIds } from '../models/customers';
 import type { Page, PageRequest, ServerHistoryEntry } from '../OdooGateway';
+import { readRecordNames } from '../orm/readRecordNames';
 import { searchPage } from '../orm/searchPage';
-import { INCLUDE_ARCHIVED, searchRecords, type Domain } from '../orm/searchRecords';
+import { INCLUDE_ARCHIVED, type Domain } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, reference } from '../orm/valueSchemas';
 import { DONE_STATE, TASK_MODEL } from './tasks';
 
@@ -48,8 +49,9 @@ export async function listHistory(
       context,
       tasks.map((task) => task.partner_id.id),
     ),
-    readUserNames(
-      context,
+    readRecordNames(
+      context.client,
+      'res.users',
       tasks.flatMap((task) => task.user_ids),
     ),
   ]);
@@ -70,14 +72,4 @@ function getHistoryDomain(commercialIds: number[], since: Timestamp): Domain {
   const isUnplannedAndRecent: Domain = ['&', ['planned_date_begin', '=', false], ['write_date', '>=', start]];
   const isRecent: Domain = ['|', ['planned_date_begin', '>=', start], ...isUnplannedAndRecent];
   return [['is_fsm', '=', true], ['partner_id', 'child_of', commercialIds], ...isDone, ...isRecent];
-}
-
-async function readUserNames({ client }: GatewayContext, userIds: number[]): Promise<Map<number, string>> {
-  if (userIds.length === 0) return new Map();
-  const users = await searchRecords(
-    client,
-    { model: 'res.users', domain: [['id', 'in', uniq(userIds)]], context: INCLUDE_ARCHIVED },
-    z.object({ id: z.number(), name: z.string() }),
-  );
-  return new Map(users.map((user) => [user.id, user.name]));
 }

@@ -13,12 +13,12 @@ import type { EditableEntityType, EntityReference, FieldEdit } from '../../domai
 import { isSignatureEdit } from '../../domain/taskOutbox';
 import type { Signature } from '../../domain/worksheet/worksheet';
 import { RejectedError } from '../../odoo/OdooError';
-import type { ServerRecord } from '../../odoo/ServerRecord';
+import type { UpdatableRecord } from '../../odoo/ServerRecord';
 
 interface EditTarget {
   reference: EntityReference<EditableEntityType>;
   /** Re-reads the record. It must read at least `fieldKeys`. */
-  openRecord(fieldKeys: string[]): Promise<ServerRecord | null>;
+  openRecord(fieldKeys: string[]): Promise<UpdatableRecord | null>;
   /** The customer's signature is held back unless it is this one. */
   verifiedSignature?: Signature | null;
 }

@@ -4,7 +4,7 @@ import type { TaskId } from '../../domain/task';
 import { listTemplateFields, type WorksheetTemplate } from '../../domain/worksheet/template';
 import { getWorksheetId, type Signature } from '../../domain/worksheet/worksheet';
 import { RejectedError } from '../../odoo/OdooError';
-import type { ServerRecord } from '../../odoo/ServerRecord';
+import type { UpdatableRecord } from '../../odoo/ServerRecord';
 import { pushCollection } from './pushCollection';
 import { pushEdits } from './pushEdits';
 import { attemptOperations, listRunOperations, type PushRun } from './PushRun';
@@ -13,7 +13,7 @@ export function assertTemplateIsLoaded({ loadError }: WorksheetTemplate): void {
   if (loadError !== null) throw new RejectedError({ reason: 'server', message: loadError });
 }
 
-function openWorksheet(run: PushRun, taskId: TaskId, template: WorksheetTemplate): Promise<ServerRecord> {
+function openWorksheet(run: PushRun, taskId: TaskId, template: WorksheetTemplate): Promise<UpdatableRecord> {
   assertTemplateIsLoaded(template);
   return run.gateway.openWorksheet(taskId, template);
 }

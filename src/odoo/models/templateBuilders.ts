@@ -1,0 +1,22 @@
+import type { FieldDefinition } from '../../domain/field';
+import type { TemplateField, TemplateLayout, WorksheetTemplate } from '../../domain/worksheet/template';
+import type { GatewayContext } from '../GatewayContext';
+
+/** Returns a field that is visible, editable and optional unless `attributes` says otherwise. */
+export function createTemplateField(attributes: FieldDefinition & Partial<TemplateField>): TemplateField {
+  return { required: false, invisible: false, readonly: false, isWritable: true, defaultValue: null, ...attributes };
+}
+
+/** Returns a template whose answers are stored on the job itself. Its version is the hash of `layout`. */
+export async function createTemplate(
+  { account, crypto }: GatewayContext,
+  { id, name }: Pick<WorksheetTemplate, 'id' | 'name'>,
+  layout: TemplateLayout,
+): Promise<WorksheetTemplate> {
+  const version = await crypto.computeSha1(new TextEncoder().encode(JSON.stringify(layout)));
+  return { ...layout, id, name, version, answerModel: account.serverProfile.taskModel, loadError: null };
+}
+
+export function createFailedTemplate(id: string, loadError: string): WorksheetTemplate {
+  return { id, name: '', version: '', answerModel: null, sections: [], loadError };
+}
