@@ -28,7 +28,7 @@ export async function pushOutbox(run: SyncRun): Promise<void> {
 export async function pushAndPull(run: SyncRun): Promise<void> {
   run.reportProgress('push');
   await pushRecords(run);
-  const hasDueUploads = (await listDueOperations(run.database, run.clock.getTime())).length > 0;
+  const hasDueUploads = await hasDueOperations(run);
   await (run.isFirstSync || hasDueUploads ? syncByPriority(run) : syncConcurrently(run));
 }
 
@@ -42,41 +42,46 @@ async function syncByPriority(run: SyncRun): Promise<void> {
     // A pull that fails every time must not hold back the technician's photos.
     await pushOutbox(run);
   }
-  await pullDetails(run, tasks, pullActivity(run, tasks));
+  await pullDetails(run, Promise.resolve(tasks), pullActivity(run, tasks));
 }
 
 /** Without bulk transfers the round trips take the time, so reads overlap wherever they can. */
 async function syncConcurrently(run: SyncRun): Promise<void> {
   await pushOutbox(run);
-  const tasks = await pullSchedule(run);
-  await pullDetails(run, tasks, settleAll([pullWorksheets(run, tasks), pullActivity(run, tasks)]));
+  const taskPull = pullSchedule(run);
+  const recordPull = taskPull.then((tasks) => settleAll([pullWorksheets(run, tasks), pullActivity(run, tasks)]));
+  await pullDetails(run, taskPull, recordPull);
 }
 
 async function pullSchedule(run: SyncRun): Promise<Task[]> {
-  const [tasks] = await settleAll([pullTasks(run), pullStages(run), pullKnownTemplates(run)]);
+  const [tasks] = await settleAll([pullTasks(run), pullKnownTemplates(run), pullStages(run)]);
   return tasks;
 }
 
-/** Pulls the read-only data. Once `editableRecordPull` has finished, it pushes between pages. */
-async function pullDetails(run: SyncRun, tasks: Task[], editableRecordPull: Promise<unknown>): Promise<void> {
+/** Pulls the read-only data. Once `recordPull` has stored the editable records, it pushes between pages. */
+async function pullDetails(run: SyncRun, taskPull: Promise<Task[]>, recordPull: Promise<unknown>): Promise<void> {
   const runExclusively = createExclusiveRunner();
 
   async function pushBetweenPages(): Promise<void> {
-    await editableRecordPull;
+    await recordPull;
     await runExclusively(async () => {
-      if ((await listDueOperations(run.database, run.clock.getTime())).length > 0) await pushOutbox(run);
+      if (await hasDueOperations(run)) await pushOutbox(run);
     });
   }
 
-  async function pullTaskDetails(): Promise<void> {
+  async function pullTaskDetails(tasks: Task[]): Promise<void> {
     await settleAll([
-      editableRecordPull.then(() => downloadFiles(run, tasks, pushBetweenPages)),
       pullEquipment(run),
       pullHistory(run, pushBetweenPages),
+      recordPull.then(() => downloadFiles(run, tasks, pushBetweenPages)),
     ]);
     const taskIds = tasks.map(({ id }) => id);
     await storeSetting(run.database, 'downloadedTaskIds', taskIds);
   }
 
-  await settleAll([pullTaskDetails(), pullProducts(run, pushBetweenPages)]);
+  await settleAll([recordPull, taskPull.then(pullTaskDetails), pullProducts(run, pushBetweenPages)]);
+}
+
+async function hasDueOperations({ clock, database }: SyncRun): Promise<boolean> {
+  return (await listDueOperations(database, clock.getTime())).length > 0;
 }

@@ -6,8 +6,9 @@ import type { Task } from '../../domain/task';
 import type { WorksheetTemplate } from '../../domain/worksheet/template';
 import { isDailyRefreshDue } from '../isDailyRefreshDue';
 import type { SyncRun } from '../SyncRun';
+import { pullChoices } from './pullChoices';
 
-/** Updates the templates that the phone has, which needs no task listing. */
+/** Updates the templates that the phone has and their choices, which needs no task listing. */
 export async function pullKnownTemplates(run: SyncRun): Promise<void> {
   const { clock, database, gateway } = run;
   const storedTemplates = await listCurrentTemplates(database);
@@ -19,16 +20,17 @@ export async function pullKnownTemplates(run: SyncRun): Promise<void> {
   const changedTemplates = templates.filter((template) => !storedTemplates.some((stored) => isEqual(stored, template)));
   await storeTemplates(run, changedTemplates);
   if (isReloadDue) await storeSetting(database, 'templatesReloadedAt', clock.getTime());
+  await pullChoices(run, templates);
 }
 
-/** Stores the templates of `tasks` that the phone lacks. Returns every template of `tasks`. */
+/** Stores and returns the templates of `tasks` that the phone lacks. */
 export async function pullNewTemplates(run: SyncRun, tasks: Task[]): Promise<WorksheetTemplate[]> {
   const templateIds = uniq(compact(tasks.map(({ templateId }) => templateId)));
-  const storedTemplates = (await listCurrentTemplates(run.database)).filter(({ id }) => templateIds.includes(id));
+  const storedTemplates = await listCurrentTemplates(run.database);
   const newTemplateIds = templateIds.filter((templateId) => !storedTemplates.some(({ id }) => id === templateId));
   const newTemplates = await run.gateway.readTemplates(newTemplateIds, []);
   await storeTemplates(run, newTemplates);
-  return [...storedTemplates, ...newTemplates];
+  return newTemplates;
 }
 
 async function storeTemplates({ database }: SyncRun, templates: WorksheetTemplate[]): Promise<void> {

@@ -1,22 +1,24 @@
 import { setLastSyncTime } from '../../database/account';
 import { reapplyFieldEdits } from '../../database/outbox/reapplyFieldEdits';
-import { replaceWorksheetRows, replaceWorksheets, storeChoices } from '../../database/pull/pulledWorksheets';
+import { replaceWorksheetRows, replaceWorksheets } from '../../database/pull/pulledWorksheets';
+import { listCurrentTemplates } from '../../database/templates';
 import type { Task } from '../../domain/task';
-import { MAX_CHOICE_COUNT } from '../../domain/worksheet/choices';
-import { listTemplateFields, type TemplateField, type WorksheetTemplate } from '../../domain/worksheet/template';
+import { listTemplateFields, type WorksheetTemplate } from '../../domain/worksheet/template';
 import { settleAll } from '../settleAll';
 import type { SyncRun } from '../SyncRun';
 import { ignoreRejection } from './ignoreRejection';
+import { pullChoices } from './pullChoices';
 import { pullNewTemplates } from './pullTemplates';
 
 /** Stores the templates, answers and choices of `tasks`. After it the app is usable, so it sets `lastSyncAt`. */
 export async function pullWorksheets(run: SyncRun, tasks: Task[]): Promise<void> {
   run.reportProgress('templates');
-  const templates = await pullNewTemplates(run, tasks);
+  const newTemplates = await pullNewTemplates(run, tasks);
+  const templates = await listCurrentTemplates(run.database);
   const loadedTemplates = templates.filter(({ loadError }) => loadError === null);
   await settleAll([
     ...loadedTemplates.map((template) => pullAnswers(run, template, tasks)),
-    ...loadedTemplates.map((template) => pullChoices(run, template)),
+    pullChoices(run, newTemplates),
   ]);
   run.reportProgress('templates', { recordCount: templates.length, isComplete: true });
   await setLastSyncTime(run.database, run.clock.getTime());
@@ -34,21 +36,4 @@ async function pullAnswers(run: SyncRun, template: WorksheetTemplate, tasks: Tas
     await replaceWorksheetRows(transaction, run.crypto, listing);
     await reapplyFieldEdits(transaction);
   });
-}
-
-function listChoiceFields(template: WorksheetTemplate): { fieldPath: string; field: TemplateField }[] {
-  return listTemplateFields(template)
-    .flatMap((field) => [
-      { fieldPath: field.key, field },
-      ...(field.columns ?? []).map((column) => ({ fieldPath: `${field.key}.${column.key}`, field: column })),
-    ])
-    .filter(({ field }) => field.isWritable && (field.type === 'many2one' || field.type === 'many2many'));
-}
-
-async function pullChoices({ database, gateway }: SyncRun, template: WorksheetTemplate): Promise<void> {
-  const pulls = listChoiceFields(template).map(async ({ fieldPath, field }) => {
-    const choices = await gateway.listChoices(field, MAX_CHOICE_COUNT).catch(ignoreRejection);
-    await storeChoices(database, { templateId: template.id, fieldPath }, choices ?? []);
-  });
-  await settleAll(pulls);
 }
