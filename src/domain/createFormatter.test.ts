@@ -18,5 +18,5 @@ test('a size uses the decimal separator of the locale', () => {
 test('T2: a local date keeps its day in a time zone west of UTC', () => {
   setTimeZone('America/Sao_Paulo');
 
-  expect(createFormatter('de-DE').formatDate('2016-10-16')).toBe('16.10.2016');
+  expect(createFormatter('de-DE').formatDate('2016-10-16')).toBe('16. Okt. 2016');
 });

@@ -18,13 +18,16 @@ export interface Formatter {
   formatByteCount(byteCount: number): string;
 }
 
+// Not dateStyle and timeStyle, which Hermes lacks on some Android versions.
+const DATE_FORMAT: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
+const TIME_FORMAT: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
+
 export function createFormatter(locale: string): Formatter {
   return {
-    formatTime: (timestamp) => new Date(timestamp).toLocaleTimeString(locale, { timeStyle: 'short' }),
-    formatDate: (date, options = { dateStyle: 'medium' }) =>
+    formatTime: (timestamp) => new Date(timestamp).toLocaleTimeString(locale, TIME_FORMAT),
+    formatDate: (date, options = DATE_FORMAT) =>
       (typeof date === 'string' ? parseISO(date) : new Date(date)).toLocaleDateString(locale, options),
-    formatDateTime: (timestamp) =>
-      new Date(timestamp).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+    formatDateTime: (timestamp) => new Date(timestamp).toLocaleString(locale, { ...DATE_FORMAT, ...TIME_FORMAT }),
     formatNumber: (value) => value.toLocaleString(locale),
     formatHours(hours) {
       const minuteCount = Math.round(Math.abs(hours) * 60);

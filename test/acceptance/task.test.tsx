@@ -23,8 +23,8 @@ async function runTimer(app, minuteCount) {
 test("the customer's phone number and e-mail address open the phone's apps", async () => {
   const { uiPlatform } = await renderTask();
 
-  await pressButton(/^Call, /);
-  await pressButton(/^E-mail, /);
+  await pressButton(/, Call$/);
+  await pressButton(/, E-mail$/);
 
   expect(uiPlatform.externalApps.openedUrls).toEqual(['tel:+3295550101', 'mailto:shop@example.com']);
 });

@@ -44,12 +44,12 @@ test("Navigate on the next task's card hands over the customer's address", async
 });
 
 test('the date switcher covers yesterday to seven days ahead', async () => {
-  await renderApp({ locale: 'en-US' });
+  await renderApp();
 
   const days = screen.getAllByRole('tab');
 
-  expect(days.at(0)).toHaveAccessibleName('Sunday, January 10, 0 jobs');
-  expect(days.at(-1)).toHaveAccessibleName('Monday, January 18, 0 jobs');
+  expect(days.at(0)).toHaveAccessibleName('Sun 10, 0 jobs');
+  expect(days.at(-1)).toHaveAccessibleName('Mon 18, 0 jobs');
 });
 
 test('selecting another day lists the tasks of that day only', async () => {
@@ -57,7 +57,7 @@ test('selecting another day lists the tasks of that day only', async () => {
   await app.addTask({ name: 'Boiler service' });
   await app.addTask({ name: 'Radiator repair', ...createRange(DAY_MS) });
 
-  await fireEvent.press(screen.getByRole('tab', { name: /^Tuesday/ }));
+  await fireEvent.press(screen.getByRole('tab', { name: /^Tue 12/ }));
 
   expect(await screen.findByText('Radiator repair')).toBeOnTheScreen();
   expect(screen.queryByText('Boiler service')).toBeNull();

@@ -16,6 +16,8 @@ const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
 interface ChoiceDialogProps {
   title: string;
+  /** Shown below the search field. */
+  note?: string;
   options: readonly Choice[];
   selectedChoices: readonly Choice[];
   isMultiple?: boolean;
@@ -26,6 +28,7 @@ interface ChoiceDialogProps {
 /** Lists `options`, with a search field when there are many. It is open while it is mounted. */
 export function ChoiceDialog({
   title,
+  note,
   options,
   selectedChoices,
   isMultiple = false,
@@ -66,7 +69,7 @@ export function ChoiceDialog({
       {hasSearch ? (
         <>
           <View style={styles.search}>
-            <SearchField label={t('common:search')} value={searchText} onChangeText={setSearchText} />
+            <SearchField label={t('common:search')} help={note} value={searchText} onChangeText={setSearchText} />
           </View>
           <FlashList
             data={options.filter((option) => matchesSearch(option.name))}

@@ -65,6 +65,12 @@ const useStyles = createStyleHook((colors) => ({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
   panel: { flexShrink: 1, width: '100%', maxWidth: MAX_DIALOG_WIDTH, backgroundColor: colors.background },
   fullHeight: { flex: 1 },
-  titleBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, backgroundColor: colors.bezel },
+  titleBar: {
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.bezel,
+  },
   content: { gap: SPACING.md, padding: SPACING.lg },
 }));

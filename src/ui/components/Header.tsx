@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, SIZES, SPACING } from '../theme/theme';
 import { Text } from './Text';
@@ -19,8 +19,9 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, leadingButton, trailingButtons, children }: HeaderProps): ReactElement {
   const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
+    <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.titleRow}>
         {leadingButton}
         <View style={[styles.titles, !leadingButton && styles.indented]}>
@@ -47,7 +48,7 @@ export function Header({ title, subtitle, leadingButton, trailingButtons, childr
         {trailingButtons}
       </View>
       {children}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -17,7 +17,7 @@ import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Toast } from './Toast';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   title: string;
   subtitle?: string;
   /** `IconButton`s of the `bezel` variant. */
@@ -30,7 +30,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   showsTimer?: boolean;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
-  refreshControl?: ScrollViewProps['refreshControl'];
+  scrollViewProps?: Pick<ScrollViewProps, 'onLayout' | 'refreshControl'>;
   children: ReactNode;
 }
 
@@ -44,9 +44,9 @@ export function Screen({
   isScrollable = true,
   showsTimer = true,
   scrollViewRef,
-  refreshControl,
+  scrollViewProps,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -82,7 +82,7 @@ export function Screen({
           ref={scrollViewRef}
           bottomOffset={footerHeight - insets.bottom + SIZES.target}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
+          {...scrollViewProps}
           style={[styles.body, sideInsets]}
           contentContainerStyle={styles.scrollContent}
         >

@@ -8,6 +8,7 @@ import { useServices } from './useServices';
  * Runs `readData`, and runs it again after database writes. A covered screen catches up when it is focused again.
  *
  * @param queryKey The name of the query function, followed by its arguments. Equal keys share one result.
+ * @param readData It must query only the `database` that it is given.
  * @param keepsPreviousData Keeps the last result while a changed `queryKey` loads, as a search needs.
  */
 export function useDatabaseQuery<Data>(
@@ -18,7 +19,8 @@ export function useDatabaseQuery<Data>(
   const { database } = useServices();
   return useQuery({
     queryKey,
-    queryFn: () => readData(database),
+    // Holding the connection gives one consistent result, and waits for a running sync once instead of per statement.
+    queryFn: () => database.connection().execute(readData),
     enabled: useIsFocused(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

@@ -3,36 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { listOutboxGroups } from '../../../database/outbox/listOutboxGroups';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useServices } from '../../hooks/useServices';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { OperationTile } from '../../outbox/OperationTile';
+import { SyncInterruptionNotice } from '../../syncStatus/SyncInterruptionNotice';
+import { SyncNowButton } from '../../syncStatus/SyncNowButton';
+import { useLastSyncText } from '../../syncStatus/useLastSyncText';
 import { SPACING } from '../../theme/theme';
 import { OutboxGroupHeader } from './OutboxGroupHeader';
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { syncScheduler } = useServices();
-  const { isRunning } = useSyncStatus();
+  const lastSyncText = useLastSyncText();
   const query = useDatabaseQuery(['listOutboxGroups'], listOutboxGroups);
 
   return (
     <Screen
       title={t('outbox:title')}
+      subtitle={lastSyncText}
       isScrollable={false}
-      actions={
-        <Button
-          variant="primary"
-          icon="sync"
-          label={t('outbox:syncNow')}
-          isBusy={isRunning}
-          onPress={() => syncScheduler.requestSync()}
-        />
-      }
+      actions={<SyncNowButton variant="primary" />}
     >
       <QueryView query={query}>
         {(groups) => (
@@ -41,6 +33,7 @@ export function OutboxScreen(): ReactElement {
             keyExtractor={(operation) => String(operation.id)}
             stickySectionHeadersEnabled={false}
             contentContainerStyle={styles.list}
+            ListHeaderComponent={SyncInterruptionNotice}
             ListEmptyComponent={
               <EmptyState
                 icon="cloud-check-outline"

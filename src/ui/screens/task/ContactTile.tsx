@@ -72,7 +72,7 @@ function ContactRow({ icon, value, actionLabel, onPress }: ContactRowProps): Rea
   return (
     <Pressable
       role="button"
-      aria-label={`${actionLabel}, ${value}`}
+      aria-label={`${value}, ${actionLabel}`}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

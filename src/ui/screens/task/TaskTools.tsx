@@ -9,6 +9,7 @@ import type { TaskDetails } from '../../../database/taskDetails';
 import type { TaskId } from '../../../domain/task';
 import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
 import { Icon, type IconName } from '../../components/Icon';
+import { ReadoutFrame } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
@@ -35,14 +36,44 @@ export function TaskTools({ details: { task, worksheet, counts } }: { details: T
     counts.documents > 0 && t('task:tool.documentCount', { count: counts.documents }),
   ]);
   const tools: Tool[] = [
-    { routeName: 'Worksheet', icon: 'clipboard-text-outline', stateText: describeWorksheet(worksheet, t) },
-    { routeName: 'Photos', icon: 'camera-outline', stateText: t('task:tool.photoCount', { count: counts.photos }) },
+    {
+      routeName: 'Worksheet',
+      icon: 'clipboard-text-outline',
+      stateText: describeWorksheet(worksheet, t),
+      hasContent: worksheet.progress.answeredCount > 0,
+    },
+    {
+      routeName: 'Photos',
+      icon: 'camera-outline',
+      stateText: t('task:tool.photoCount', { count: counts.photos }),
+      hasContent: counts.photos > 0,
+    },
     { routeName: 'Scan', icon: 'barcode-scan', stateText: t('task:tool.scanHint') },
-    { routeName: 'Parts', icon: 'nut', stateText: t('task:tool.partCount', { count: counts.partLines }) },
-    { routeName: 'Notes', icon: 'message-text-outline', stateText: noteTexts.join(', ') || t('task:tool.noNotes') },
-    { routeName: 'History', icon: 'history', stateText: t('task:tool.historyCount', { count: counts.historyEntries }) },
+    {
+      routeName: 'Parts',
+      icon: 'nut',
+      stateText: t('task:tool.partCount', { count: counts.partLines }),
+      hasContent: counts.partLines > 0,
+    },
+    {
+      routeName: 'Notes',
+      icon: 'message-text-outline',
+      stateText: noteTexts.join(', ') || t('task:tool.noNotes'),
+      hasContent: noteTexts.length > 0,
+    },
+    {
+      routeName: 'History',
+      icon: 'history',
+      stateText: t('task:tool.historyCount', { count: counts.historyEntries }),
+      hasContent: counts.historyEntries > 0,
+    },
     { routeName: 'Time', icon: 'timer-edit-outline', stateText: t('task:tool.timeHint') },
-    { routeName: 'SignOff', icon: 'draw-pen', stateText: describeSignature(worksheet, t) },
+    {
+      routeName: 'SignOff',
+      icon: 'draw-pen',
+      stateText: describeSignature(worksheet, t),
+      hasContent: worksheet.isLocked,
+    },
   ];
   return (
     <View style={styles.grid}>
@@ -57,9 +88,11 @@ interface Tool {
   routeName: 'Worksheet' | 'Photos' | 'Scan' | 'Parts' | 'Notes' | 'History' | 'Time' | 'SignOff';
   icon: IconName;
   stateText: string;
+  /** Shows `stateText` as a readout. */
+  hasContent?: boolean;
 }
 
-function ToolTile({ routeName, icon, stateText, taskId }: Tool & { taskId: TaskId }): ReactElement {
+function ToolTile({ routeName, icon, stateText, hasContent, taskId }: Tool & { taskId: TaskId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
@@ -75,14 +108,23 @@ function ToolTile({ routeName, icon, stateText, taskId }: Tool & { taskId: TaskI
         <Icon name={icon} />
         <Text variant="fieldLabel">{name}</Text>
       </Row>
-      <Text variant="caption" color="secondaryText">
-        {stateText}
-      </Text>
+      {hasContent ? (
+        <ReadoutFrame style={styles.state}>
+          <Text variant="label" color="readoutText">
+            {stateText}
+          </Text>
+        </ReadoutFrame>
+      ) : (
+        <Text variant="caption" color="secondaryText">
+          {stateText}
+        </Text>
+      )}
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  state: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xs, paddingVertical: 0 },
   tool: { flexGrow: 1, gap: SPACING.xs },
 });

@@ -38,15 +38,14 @@ export function DateSwitcher({ today, selectedDate, onSelect }: DateSwitcherProp
         {dates.map((date) => {
           const isSelected = date === selectedDate;
           const taskCount = taskCounts?.[date] ?? 0;
+          const weekday = formatDate(date, { weekday: 'short' });
+          const dayOfMonth = formatDate(date, { day: 'numeric' });
           return (
             <Pressable
               key={date}
               role="tab"
               aria-selected={isSelected}
-              aria-label={t('today:dayLabel', {
-                date: formatDate(date, { weekday: 'long', day: 'numeric', month: 'long' }),
-                count: taskCount,
-              })}
+              aria-label={t('today:dayLabel', { date: `${weekday} ${dayOfMonth}`, count: taskCount })}
               onPress={() => onSelect(date)}
               style={({ pressed }) => [
                 styles.day,
@@ -60,14 +59,14 @@ export function DateSwitcher({ today, selectedDate, onSelect }: DateSwitcherProp
                 color={isSelected ? 'tile' : 'secondaryText'}
                 maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
-                {formatDate(date, { weekday: 'short' })}
+                {weekday}
               </Text>
               <Text
                 variant="heading"
                 color={isSelected ? 'tile' : 'text'}
                 maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
-                {formatDate(date, { day: 'numeric' })}
+                {dayOfMonth}
               </Text>
               <View style={styles.marks}>
                 {range(Math.min(taskCount, MAX_MARK_COUNT)).map((index) => (

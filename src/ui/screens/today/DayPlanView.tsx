@@ -40,7 +40,7 @@ export function DayPlanView({ plan, date, currentTask, onCurrentTaskLayout }: Da
 
   return (
     <>
-      <DayReadout tasks={plan.scheduled} date={date} />
+      <DayReadout plan={plan} date={date} />
       {plan.scheduled.length === 0 && (
         <EmptyState icon="calendar-blank-outline" title={t('today:empty.title')} message={t('today:empty.message')} />
       )}

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDownloadStatus } from '../../../database/downloadStatus';
 import { getDayHours } from '../../../database/timeEntries';
-import type { TaskSummary } from '../../../domain/taskSummary';
+import type { DayPlan } from '../../../domain/dayPlan';
+import type { TaskId } from '../../../domain/task';
+import { isTaskActionable } from '../../../domain/taskSummary';
 import type { LocalDate } from '../../../domain/time';
 import { Readout } from '../../components/Readout';
 import { Row } from '../../components/Row';
@@ -13,13 +15,14 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/theme';
 
-/** Shows the progress and the hours of a day, and whether its `tasks` are fully downloaded. */
-export function DayReadout({ tasks, date }: { tasks: TaskSummary[]; date: LocalDate }): ReactElement | null {
+/** Shows the progress and the hours of a day, and whether its tasks are fully downloaded. */
+export function DayReadout({ plan, date }: { plan: DayPlan; date: LocalDate }): ReactElement | null {
   const { t } = useTranslation();
   const { formatHours } = useFormatter();
   const { data: hours = 0 } = useDatabaseQuery(['getDayHours', date], (database) => getDayHours(database, date));
-  const taskIds = tasks.filter((task) => task.status !== 'cancelled').map((task) => task.id);
-  const doneCount = tasks.filter((task) => task.status === 'done').length;
+  const taskIds = plan.scheduled.filter((task) => task.status !== 'cancelled').map((task) => task.id);
+  const doneCount = plan.scheduled.filter((task) => task.status === 'done').length;
+  const overdueCount = plan.overdue.filter(isTaskActionable).length;
   if (taskIds.length === 0 && hours === 0) return null;
 
   return (
@@ -33,12 +36,17 @@ export function DayReadout({ tasks, date }: { tasks: TaskSummary[]; date: LocalD
           style={styles.readout}
         />
       </Row>
-      {taskIds.length > 0 && <DownloadStatusLabel taskIds={taskIds} />}
+      <Row wraps isJustified>
+        {taskIds.length > 0 && <DownloadStatusLabel taskIds={taskIds} />}
+        {overdueCount > 0 && (
+          <StatusLabel icon="clock-alert-outline" color="warning" label={t('today:overdueCount', { overdueCount })} />
+        )}
+      </Row>
     </View>
   );
 }
 
-function DownloadStatusLabel({ taskIds }: { taskIds: string[] }): ReactElement {
+function DownloadStatusLabel({ taskIds }: { taskIds: TaskId[] }): ReactElement {
   const { t } = useTranslation();
   const { data: status } = useDatabaseQuery(['getDownloadStatus', taskIds], (database) =>
     getDownloadStatus(database, taskIds),

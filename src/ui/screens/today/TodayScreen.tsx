@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useNeedsPassword } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { SyncBadge } from '../../syncStatus/SyncBadge';
 import { ReauthenticateButton } from '../../syncStatus/SyncInterruptionNotice';
@@ -37,10 +37,10 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
   const { data: taskChanges = [] } = useDatabaseQuery(['getSetting', 'taskChanges'], (database) =>
     getSetting(database, 'taskChanges'),
   );
-  const needsPassword = useSyncStatus().interruption?.reason === 'authenticationRequired';
+  const needsPassword = useNeedsPassword();
   const refresh = useAction(({ syncScheduler }) => syncScheduler.requestSync());
   const currentTask = planQuery.data && date === today ? findCurrentTask(planQuery.data, now) : null;
-  const { scrollViewRef, scrollToTask } = useScrollToTask(currentTask?.id);
+  const { scrollViewRef, onViewportLayout, onTaskLayout } = useScrollToTask(currentTask?.id);
 
   return (
     <Screen
@@ -77,7 +77,10 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
         )
       }
       scrollViewRef={scrollViewRef}
-      refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} />}
+      scrollViewProps={{
+        onLayout: onViewportLayout,
+        refreshControl: <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} />,
+      }}
     >
       <DateSwitcher
         today={today}
@@ -85,7 +88,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
         onSelect={(selectedDate) => setSelection({ date: selectedDate, madeOn: today })}
       />
       <QueryView query={planQuery}>
-        {(plan) => <DayPlanView plan={plan} date={date} currentTask={currentTask} onCurrentTaskLayout={scrollToTask} />}
+        {(plan) => <DayPlanView plan={plan} date={date} currentTask={currentTask} onCurrentTaskLayout={onTaskLayout} />}
       </QueryView>
     </Screen>
   );

@@ -1,29 +1,47 @@
 import { useRef, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { TaskId } from '../../../domain/task';
 
-/** The part of the window that the header and the action bar always leave to the content. */
-const MIN_VIEWPORT_FRACTION = 0.65;
-
 interface ScrollToTask {
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
-  /** The `onLayout` handler of the task's row. */
-  scrollToTask: (event: LayoutChangeEvent) => void;
+  onViewportLayout: (event: LayoutChangeEvent) => void;
+  onTaskLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Scrolls the end of a task's row into view, once for each `taskId`, so that its Start button needs one tap. */
+/** Scrolls a task's row into view, once for each `taskId`, so that its Start button needs one tap. */
 export function useScrollToTask(taskId: TaskId | undefined): ScrollToTask {
-  const viewportHeight = useWindowDimensions().height * MIN_VIEWPORT_FRACTION;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const viewportHeightRef = useRef(0);
+  const pendingLayoutRef = useRef<LayoutRectangle>(null);
   const lastTaskIdRef = useRef<TaskId>(undefined);
 
-  function scrollToTask({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (lastTaskIdRef.current === taskId || layout.height === 0) return;
-    lastTaskIdRef.current = taskId;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, layout.y + layout.height - viewportHeight), animated: false });
+  // The two layout events arrive in either order.
+  function scrollWhenMeasured(): void {
+    const viewportHeight = viewportHeightRef.current;
+    if (!pendingLayoutRef.current || viewportHeight === 0) return;
+    scrollViewRef.current?.scrollTo({ y: getScrollOffset(pendingLayoutRef.current, viewportHeight), animated: false });
+    pendingLayoutRef.current = null;
   }
 
-  return { scrollViewRef, scrollToTask };
+  return {
+    scrollViewRef,
+    onViewportLayout({ nativeEvent: { layout } }) {
+      viewportHeightRef.current = layout.height;
+      scrollWhenMeasured();
+    },
+    onTaskLayout({ nativeEvent: { layout } }) {
+      if (lastTaskIdRef.current === taskId || layout.height === 0) return;
+      lastTaskIdRef.current = taskId;
+      pendingLayoutRef.current = layout;
+      scrollWhenMeasured();
+    },
+  };
+}
+
+/** Stays at the top if the row is visible there. Otherwise it centres the row, or shows the end of a tall one. */
+function getScrollOffset({ y, height }: LayoutRectangle, viewportHeight: number): number {
+  const overflow = y + height - viewportHeight;
+  return overflow > 0 ? overflow + Math.max(0, (viewportHeight - height) / 2) : 0;
 }
