@@ -31,10 +31,10 @@ export function isAmbiguousDecimal(text: string, locale: string): boolean {
 
 /** Formats `value` without group separators, so that `parseDecimal` reads it back. */
 export function formatDecimal(value: number, locale: string): string {
-  return value.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 12 });
+  return value.toLocaleString(locale, { useGrouping: false, maximumSignificantDigits: 15 });
 }
 
-function getDecimalSeparator(locale: string): string {
+export function getDecimalSeparator(locale: string): string {
   return formatDecimal(0.5, locale).includes(',') ? ',' : '.';
 }
 

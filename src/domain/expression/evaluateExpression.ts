@@ -1,8 +1,8 @@
-import type { BoolOp, Call, Compare, Dict, ExprNode, Subscript, UnaryOp } from 'py-ast';
+import type { ExprNode } from 'py-ast';
 
 import { callFunction, callMethod } from './builtins';
 import { applyBinaryOperator, applyComparison } from './operators';
-import { parseExpression } from './parseExpression';
+import { parseExpression, type SyntaxNode } from './parseExpression';
 import {
   EvaluationError,
   getEntry,
@@ -64,7 +64,7 @@ function evaluateConstant(value: unknown): PythonValue {
   throw new EvaluationError(`a constant of type ${typeof value} is not supported`);
 }
 
-function evaluateSubscript(node: Subscript, scope: PythonDict): PythonValue {
+function evaluateSubscript(node: SyntaxNode<'Subscript'>, scope: PythonDict): PythonValue {
   const container = evaluateNode(node.value, scope);
   const index = evaluateNode(node.slice, scope);
   if (!Array.isArray(container)) return getEntry(container, requireString(index));
@@ -74,13 +74,13 @@ function evaluateSubscript(node: Subscript, scope: PythonDict): PythonValue {
   return item;
 }
 
-function evaluateDict({ keys, values }: Dict, scope: PythonDict): PythonDict {
+function evaluateDict({ keys, values }: SyntaxNode<'Dict'>, scope: PythonDict): PythonDict {
   return Object.fromEntries(
     keys.map((key, index) => [requireString(evaluateNode(key, scope)), evaluateNode(values[index], scope)]),
   );
 }
 
-function evaluateBooleanOperation({ op, values }: BoolOp, scope: PythonDict): PythonValue {
+function evaluateBooleanOperation({ op, values }: SyntaxNode<'BoolOp'>, scope: PythonDict): PythonValue {
   const shortCircuitValue = op.nodeType === 'Or';
   let result: PythonValue = null;
   for (const operand of values) {
@@ -90,14 +90,14 @@ function evaluateBooleanOperation({ op, values }: BoolOp, scope: PythonDict): Py
   return result;
 }
 
-function evaluateUnaryOperation({ op, operand }: UnaryOp, scope: PythonDict): PythonValue {
+function evaluateUnaryOperation({ op, operand }: SyntaxNode<'UnaryOp'>, scope: PythonDict): PythonValue {
   const value = evaluateNode(operand, scope);
   if (op.nodeType === 'Not') return !isTruthy(value);
   if (op.nodeType === 'Invert') return ~requireNumber(value);
   return op.nodeType === 'USub' ? -requireNumber(value) : requireNumber(value);
 }
 
-function evaluateComparison(node: Compare, scope: PythonDict): boolean {
+function evaluateComparison(node: SyntaxNode<'Compare'>, scope: PythonDict): boolean {
   let left = evaluateNode(node.left, scope);
   for (const [index, operator] of node.ops.entries()) {
     const right = evaluateNode(node.comparators[index], scope);
@@ -107,7 +107,7 @@ function evaluateComparison(node: Compare, scope: PythonDict): boolean {
   return true;
 }
 
-function evaluateCall({ func, args, keywords }: Call, scope: PythonDict): PythonValue {
+function evaluateCall({ func, args, keywords }: SyntaxNode<'Call'>, scope: PythonDict): PythonValue {
   if (keywords.length > 0) throw new EvaluationError('keyword arguments are not supported');
   const values = args.map((argument) => evaluateNode(argument, scope));
   if (func.nodeType === 'Name') return callFunction(func.id, values);

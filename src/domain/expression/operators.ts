@@ -1,13 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import type { BinOp, Compare } from 'py-ast';
 
+import type { SyntaxNode } from './parseExpression';
 import { EvaluationError, isDict, isNumeric, requireList, requireNumber, type PythonValue } from './pythonValue';
 
-export function applyComparison(
-  operator: Compare['ops'][number]['nodeType'],
-  left: PythonValue,
-  right: PythonValue,
-): boolean {
+type ComparisonOperator = SyntaxNode<'Compare'>['ops'][number]['nodeType'];
+type BinaryOperator = SyntaxNode<'BinOp'>['op']['nodeType'];
+
+export function applyComparison(operator: ComparisonOperator, left: PythonValue, right: PythonValue): boolean {
   switch (operator) {
     case 'Eq':
       return areEqual(left, right);
@@ -32,11 +31,7 @@ export function applyComparison(
   }
 }
 
-export function applyBinaryOperator(
-  operator: BinOp['op']['nodeType'],
-  left: PythonValue,
-  right: PythonValue,
-): PythonValue {
+export function applyBinaryOperator(operator: BinaryOperator, left: PythonValue, right: PythonValue): PythonValue {
   if (operator === 'Add' && typeof left === 'string' && typeof right === 'string') return left + right;
   if (operator === 'Add' && Array.isArray(left)) return [...left, ...requireList(right)];
 
@@ -53,7 +48,7 @@ export function hasItem(container: PythonValue, item: PythonValue): boolean {
   return items.some((candidate) => areEqual(candidate, item));
 }
 
-function applyArithmetic(operator: BinOp['op']['nodeType'], left: number, right: number): number {
+function applyArithmetic(operator: BinaryOperator, left: number, right: number): number {
   switch (operator) {
     case 'Add':
       return left + right;

@@ -9,7 +9,7 @@ export type Modifier = boolean | string | string[];
 /** A presentation that differs from the default of the field's type. A `percentage` shows 0.5 as 50 %. */
 export type Widget = 'radio' | 'badge' | 'priority' | 'email' | 'phone' | 'url' | 'percentage';
 
-/** A condition of a domain that depends on other answers, so the phone applies it to `Choice.filterValues`. */
+/** A condition of a domain that depends on other answers, so the phone applies it to each `FilterableChoice`. */
 export interface ChoiceFilter {
   /** A field of the related model. */
   key: string;

@@ -28,6 +28,7 @@ import { SignOffScreen } from '../screens/signOff/SignOffScreen';
 import { TaskScreen } from '../screens/task/TaskScreen';
 import { TimeScreen } from '../screens/time/TimeScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { WorksheetScreen } from '../screens/worksheet/WorksheetScreen';
 import { useColors } from '../theme/theme';
 import type { Routes } from './routes';
 
@@ -60,6 +61,7 @@ export function AppNavigator(): ReactElement | null {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SignOut" component={SignOutScreen} />
             <Stack.Screen name="Task" component={TaskScreen} />
+            <Stack.Screen name="Worksheet" component={WorksheetScreen} />
             <Stack.Screen name="Description" component={DescriptionScreen} />
             <Stack.Screen name="SignOff" component={SignOffScreen} />
             <Stack.Screen name="Photos" component={PhotosScreen} />
