@@ -10,6 +10,7 @@ import { registerBackgroundSync } from './src/native/registerBackgroundSync';
 
 const crashReporter = createCrashReporter({ dsn: SENTRY_DSN });
 const servicesPromise = createServices(createNativeCorePlatform(crashReporter));
+servicesPromise.catch(crashReporter.reportError);
 
 registerBackgroundSync(() => servicesPromise.then(runBackgroundSync), crashReporter);
 registerRootComponent(

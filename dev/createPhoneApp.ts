@@ -20,6 +20,7 @@ export function createPhoneApp(): ComponentType {
     ...corePlatform,
     fetch: routeDemoRequests(corePlatform.fetch, `http://${metroHostname}:${FAKE_ODOO_PORT}`),
   });
+  servicesPromise.catch(consoleCrashReporter.reportError);
 
   registerBackgroundSync(() => servicesPromise.then(runBackgroundSync), consoleCrashReporter);
   return createApp({

@@ -27,6 +27,7 @@ function MapView({ targetRegion, pins, showsUserPosition, onRegionChange, onLoad
       style={StyleSheet.absoluteFill}
       initialRegion={targetRegion}
       showsUserLocation={showsUserPosition}
+      showsMyLocationButton={false}
       moveOnMarkerPress={false}
       toolbarEnabled={false}
       onMapReady={handleMapReady}
