@@ -32,3 +32,7 @@ export function findPlannedRange({
 export function isTaskActionable({ status, removalReason }: Pick<TaskSummary, 'status' | 'removalReason'>): boolean {
   return status === 'open' && removalReason === null;
 }
+
+export function hasTrackedTime({ hours, isTimerRunning }: TaskSummary): boolean {
+  return isTimerRunning || hours > 0;
+}

@@ -11,6 +11,7 @@ import { useServices } from '../hooks/useServices';
 import { StatusLabel } from './StatusLabel';
 
 const INLINE_BITMAP_PATTERN = /^data:image\/(gif|jpeg|png|webp);base64,/;
+const SIZE_BEFORE_LOAD = { width: 1600, height: 900 };
 
 async function findLocalUri(fileStore: FileStore, taskId: TaskId, source: string): Promise<string | null> {
   if (INLINE_BITMAP_PATTERN.test(source)) return source;
@@ -32,7 +33,7 @@ export function HtmlImage({ taskId, source, altText }: HtmlImageProps): ReactEle
   const { data: uri } = useDatabaseQuery(['findLocalUri', taskId, source], () =>
     findLocalUri(fileStore, taskId, source),
   );
-  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [size, setSize] = useState(SIZE_BEFORE_LOAD);
 
   if (uri === undefined) return null;
   if (uri === null) return <StatusLabel icon="image-off-outline" label={t('common:html.imageUnavailable')} />;
@@ -43,7 +44,6 @@ export function HtmlImage({ taskId, source, altText }: HtmlImageProps): ReactEle
       source={{ uri }}
       cachePolicy="none"
       contentFit="contain"
-      allowDownscaling={false}
       onLoad={(event) => setSize(event.source)}
       style={{ width: '100%', maxWidth: size.width, aspectRatio: size.width / size.height }}
     />

@@ -33,7 +33,7 @@ const DOM_VISITORS: DomVisitorCallbacks = {
   onElement(element) {
     // The renderer drops the text of a tag that it does not know, such as the `font` that Odoo's editor writes.
     if (!RENDERED_TAGS.includes(element.name)) element.name = 'span';
-    if (!isSafeUrl(element.attribs.href ?? '')) delete element.attribs.href;
+    if (element.name === 'a' && !isSafeUrl(element.attribs.href ?? '')) element.name = 'span';
   },
 };
 
@@ -44,8 +44,10 @@ function createTagStyles(colors: Colors): MixedStyleRecord {
   const heading = { ...block, fontSize: TEXT_STYLES.heading.fontSize };
   const cell = { borderWidth: 1, borderColor: colors.divider, padding: SPACING.xs };
   return {
-    ...{ h1: heading, h2: heading, h3: heading, h4: heading, h5: heading, h6: heading },
-    ...{ p: block, ol: block, ul: block, table: block, td: cell, th: cell },
+    ...Object.fromEntries(['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((tag) => [tag, heading])),
+    ...Object.fromEntries(['p', 'ol', 'ul', 'table'].map((tag) => [tag, block])),
+    td: cell,
+    th: cell,
     a: { color: colors.link, textDecorationColor: colors.link },
     body: { ...TEXT_STYLES.body, color: colors.text },
   };

@@ -81,6 +81,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollViewRef}
           bottomOffset={footerHeight - insets.bottom + SIZES.target}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           {...scrollViewProps}
           style={[styles.body, sideInsets]}

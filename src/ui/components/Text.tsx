@@ -13,8 +13,9 @@ export function Text({ variant = 'body', color = 'text', style, ...textProps }: 
   const colors = useColors();
   return (
     <NativeText
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color], flexShrink: 1 }, style]}
+      style={[TEXT_STYLES[variant], { color: colors[color], flexShrink: 1, maxWidth: '100%' }, style]}
       {...textProps}
     />
   );

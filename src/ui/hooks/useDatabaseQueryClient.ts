@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import type { Services } from '../../createServices';
 
 /** The pause between two refetches, which keeps a long sync from occupying the database with screen queries. */
-const REFETCH_INTERVAL_MS = 50;
+const REFETCH_INTERVAL_MS = 150;
 
 function createQueryClient({ crashReporter }: Services): QueryClient {
   return new QueryClient({

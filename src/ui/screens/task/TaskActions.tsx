@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TaskDetails } from '../../../database/taskDetails';
-import { isTaskActionable } from '../../../domain/taskSummary';
+import { hasTrackedTime, isTaskActionable } from '../../../domain/taskSummary';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +15,7 @@ export function TaskActions({ details }: { details: TaskDetails }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Task'>['navigation']>();
   const { summary } = details;
-  const hasTime = summary.isTimerRunning || summary.hours > 0;
+  const hasTime = hasTrackedTime(summary);
 
   if (!isTaskActionable(summary)) {
     return (

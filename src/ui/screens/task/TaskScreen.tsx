@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findTaskDetails, type TaskDetails } from '../../../database/taskDetails';
-import { isTaskActionable } from '../../../domain/taskSummary';
+import { hasTrackedTime, isTaskActionable } from '../../../domain/taskSummary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
@@ -25,7 +25,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
   const summary = query.data?.summary;
 
   function renderDetails(details: TaskDetails | null): ReactElement {
-    if (!details)
+    if (!details) {
       return (
         <EmptyState
           icon="calendar-remove-outline"
@@ -33,13 +33,18 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
           message={t('task:missing.message')}
         />
       );
+    }
+    // On the way the technician needs the address first, and on site the tools.
+    const isStarted = hasTrackedTime(details.summary);
+    const contactTile = <ContactTile customer={details.summary.customer} directions={details.task.directions} />;
     return (
       <>
         <TaskNotices details={details} />
         <TaskOverview details={details} />
-        <ContactTile customer={details.summary.customer} directions={details.task.directions} />
+        {!isStarted && contactTile}
         <TaskReadout details={details} />
         <TaskTools details={details} />
+        {isStarted && contactTile}
         {isTaskActionable(details.summary) && (
           <Button
             icon="pause-octagon-outline"
