@@ -139,6 +139,7 @@ export function installOcaFieldService(environment: Environment): void {
   getModel(environment, 'account.analytic.line').fields.fsm_order_id = orderField;
 
   createModuleRecord(environment, 'fieldservice.group_fsm_user', 'res.groups', { name: 'Field Service User' });
+  createModuleRecord(environment, 'fieldservice.group_fsm_user_own', 'res.groups', { name: 'Own Documents Only' });
   createModuleRecord(environment, 'fieldservice.fsm_stage_new', 'fsm.stage', { name: 'New' });
   createModuleRecord(environment, 'fieldservice.fsm_stage_completed', 'fsm.stage', {
     name: 'Completed',

@@ -19,6 +19,7 @@ const STAGE: ModelDefinition = {
 const PROJECT: ModelDefinition = {
   ...defineReferenceModel('project.project', 'Project', {
     active: ACTIVE_FIELD,
+    task_properties_definition: { type: 'properties_definition', string: 'Task Properties' },
     allow_timesheets: { type: 'boolean', string: 'Timesheets', getDefault: () => true },
     privacy_visibility: { type: 'char', string: 'Visibility', getDefault: () => 'employees' },
   }),
@@ -62,6 +63,12 @@ const TASK: ModelDefinition = {
     partner_id: { type: 'many2one', string: 'Customer', relation: 'res.partner' },
     user_ids: { type: 'many2many', string: 'Assignees', relation: 'res.users' },
     stage_id: { type: 'many2one', string: 'Stage', relation: STAGE.name },
+    task_properties: {
+      type: 'properties',
+      string: 'Properties',
+      definition_record: 'project_id',
+      definition_record_field: 'task_properties_definition',
+    },
     date_deadline: { type: 'datetime', string: 'Deadline' },
     state: {
       type: 'selection',

@@ -1,6 +1,7 @@
 import { mapValues, omit, pick, pickBy } from 'es-toolkit';
 
 import { checkModelAccess } from './access';
+import { Command } from './convertValue';
 import type { Environment } from './Environment';
 import type { Field, Model, Values } from './Model';
 import { filterRecords, getModel } from './registry';
@@ -44,9 +45,9 @@ export function describeFormView(environment: Environment, model: Model): Values
 
 /** `default_get`. */
 export function getDefaultValues(environment: Environment, model: Model, fieldNames: string[]): Values {
-  const values = mapValues(
-    pick(model.fields, fieldNames),
-    (field, name) => environment.context[`default_${name}`] ?? field.getDefault?.(environment),
-  );
+  const values = mapValues(pick(model.fields, fieldNames), (field, name) => {
+    const value = environment.context[`default_${name}`] ?? field.getDefault?.(environment);
+    return field.type === 'many2many' && value ? [[Command.SET, 0, value]] : value;
+  });
   return pickBy(values, (value) => value !== undefined);
 }
