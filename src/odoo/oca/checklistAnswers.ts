@@ -6,15 +6,16 @@ import type { GatewayContext } from '../GatewayContext';
 import { getTaskRecordIds } from '../getTaskRecordId';
 import { RejectedError } from '../OdooError';
 import type { FieldServiceAdapter } from '../OdooGateway';
-import { searchNestedRecords, type Domain, type Specification } from '../orm/searchRecords';
+import type { Specification } from '../orm/searchRecords';
 import { formatDatetime, optionalHtml } from '../orm/valueSchemas';
 import { writeRecord } from '../orm/writeRecord';
 import type { UpdatableRecord } from '../ServerRecord';
-import { createActivitySpecification, getActivityKey, OPEN_ACTIVITY_STATE } from './checklistTemplates';
+import { getActivityKey, OPEN_ACTIVITY_STATE, searchChecklists } from './checklistTemplates';
 import { ORDER_MODEL } from './orders';
 
 const UPDATE_ROW_COMMAND = 1;
 
+const ANSWERS_SPECIFICATION: Specification = { resolution: {}, order_activity_ids: { fields: { state: {} } } };
 const answersSchema = z.object({
   id: z.number(),
   resolution: optionalHtml,
@@ -53,20 +54,15 @@ export async function openWorksheet(context: GatewayContext, taskId: TaskId): Pr
     values: decodeAnswers(order),
     async updateRecord(changedValues) {
       const values = encodeAnswers(context, order, changedValues);
-      const write = { model: ORDER_MODEL, serverId: order.id, values, specification: getSpecification(context) };
+      const specification = order.order_activity_ids.length > 0 ? ANSWERS_SPECIFICATION : { resolution: {} };
+      const write = { model: ORDER_MODEL, serverId: order.id, values, specification };
       return decodeAnswers(await writeRecord(context.client, write, answersSchema));
     },
   };
 }
 
-function getSpecification(context: GatewayContext): Specification {
-  return { resolution: {}, ...createActivitySpecification(context, { state: {} }) };
-}
-
 function readAnswers(context: GatewayContext, taskIds: TaskId[]): Promise<OrderAnswers[]> {
-  const domain: Domain = [['id', 'in', getTaskRecordIds(context, taskIds)]];
-  const search = { model: ORDER_MODEL, domain, specification: getSpecification(context) };
-  return searchNestedRecords(context.client, search, answersSchema);
+  return searchChecklists(context, taskIds, ANSWERS_SPECIFICATION, answersSchema);
 }
 
 function decodeAnswers({ resolution, order_activity_ids: activities }: OrderAnswers): FieldValues {

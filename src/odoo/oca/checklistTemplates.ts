@@ -1,9 +1,10 @@
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
 import { createTaskId, parseTaskId } from '../../domain/task';
 import type { TemplateField, TemplateSection, WorksheetTemplate } from '../../domain/worksheet/template';
+import { ACCESS_ERROR, catchExceptions } from '../client/rpcErrors';
 import { findProbedField, hasField, type GatewayContext } from '../GatewayContext';
 import { getTaskRecordIds } from '../getTaskRecordId';
 import { createFailedTemplate, createTemplate, createTemplateField } from '../models/templateBuilders';
@@ -15,6 +16,13 @@ export const ACTIVITY_MODEL = 'fsm.activity';
 /** The state of an activity that is neither done nor cancelled. The worksheet shows it as no answer. */
 export const OPEN_ACTIVITY_STATE = 'todo';
 
+const CHECKLIST_SPECIFICATION: Specification = {
+  name: {},
+  template_id: NAME_SPECIFICATION,
+  todo: {},
+  equipment_ids: NAME_SPECIFICATION,
+  order_activity_ids: { fields: { name: {}, required: {}, sequence: {} } },
+};
 const activitySchema = z.object({ id: z.number(), name: z.string(), required: z.boolean(), sequence: z.number() });
 const checklistSchema = z.object({
   id: z.number(),
@@ -29,9 +37,22 @@ export function getActivityKey(activityId: number): string {
   return `activity_${activityId}`;
 }
 
-/** Selects `fields` of the order's activities, if the module that adds them is installed. */
-export function createActivitySpecification(context: GatewayContext, fields: Specification): Specification {
-  return hasField(context, ORDER_MODEL, 'order_activity_ids') ? { order_activity_ids: { fields } } : {};
+/** Reads orders. It leaves out `order_activity_ids` when that module is absent or the user may not read activities. */
+export async function searchChecklists<Order>(
+  context: GatewayContext,
+  taskIds: TaskId[],
+  specification: Specification,
+  orderSchema: z.ZodType<Order>,
+): Promise<Order[]> {
+  if (taskIds.length === 0) return [];
+  const domain: Domain = [['id', 'in', getTaskRecordIds(context, taskIds)]];
+  const search = { model: ORDER_MODEL, domain, specification };
+  if (hasField(context, ORDER_MODEL, 'order_activity_ids')) {
+    const orders = await catchExceptions([ACCESS_ERROR], searchNestedRecords(context.client, search, orderSchema));
+    if (orders) return orders;
+  }
+  const reducedSearch = { ...search, specification: omit(specification, ['order_activity_ids']) };
+  return searchNestedRecords(context.client, reducedSearch, orderSchema);
 }
 
 function getResolutionField(context: GatewayContext): TemplateField {
@@ -43,16 +64,7 @@ function getResolutionField(context: GatewayContext): TemplateField {
 /** A template id is the `TaskId` of its order. */
 export async function readTemplates(context: GatewayContext, templateIds: string[]): Promise<WorksheetTemplate[]> {
   const taskIds = templateIds.filter((id) => parseTaskId(id).model === ORDER_MODEL);
-  const domain: Domain = [['id', 'in', getTaskRecordIds(context, taskIds)]];
-  const specification: Specification = {
-    name: {},
-    template_id: NAME_SPECIFICATION,
-    todo: {},
-    equipment_ids: NAME_SPECIFICATION,
-    ...createActivitySpecification(context, { name: {}, required: {}, sequence: {} }),
-  };
-  const search = { model: ORDER_MODEL, domain, specification };
-  const orders = taskIds.length === 0 ? [] : await searchNestedRecords(context.client, search, checklistSchema);
+  const orders = await searchChecklists(context, taskIds, CHECKLIST_SPECIFICATION, checklistSchema);
   const ordersById = new Map(orders.map((order) => [createTaskId(ORDER_MODEL, order.id), order]));
 
   return Promise.all(
