@@ -31,14 +31,14 @@ export function PressableField({
   const { t } = useTranslation();
   const { label, error, isDisabled } = fieldProps;
   const hasValue = valueText !== '';
+  const shownText = valueText || placeholder || t('common:choose');
 
   return (
     <FieldFrame {...fieldProps}>
       <View style={[fieldStyles.box, !!error && fieldStyles.invalid, isDisabled && fieldStyles.disabled]}>
         <Pressable
           role="button"
-          aria-label={label}
-          accessibilityValue={{ text: valueText }}
+          aria-label={`${label}, ${shownText}`}
           disabled={isDisabled}
           onPress={() => {
             Keyboard.dismiss();
@@ -47,7 +47,7 @@ export function PressableField({
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
           <Icon name={icon} color="secondaryText" />
-          <Text color={hasValue ? 'text' : 'placeholder'}>{valueText || placeholder || t('common:choose')}</Text>
+          <Text color={hasValue ? 'text' : 'placeholder'}>{shownText}</Text>
         </Pressable>
         {onClear && hasValue && !isDisabled && (
           <IconButton icon="close" label={t('common:clearField', { label })} onPress={onClear} />
