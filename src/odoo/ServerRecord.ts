@@ -1,10 +1,12 @@
-import type { FieldValues } from '../domain/field';
+import type { FieldDefinition, FieldValues } from '../domain/field';
 import type { Task, TaskId } from '../domain/task';
 
 /** A record as it was just read. It is the only way to write to a record, so every write follows a re-read. */
 export interface UpdatableRecord {
   serverId: number;
   values: FieldValues;
+  /** The fields that `updateRecord` writes back as they were read, because the server stores them as one value. */
+  rewrittenFields?: FieldDefinition[];
   /** Writes only `changedValues`, in its first request. Returns `values` as the server holds them afterwards. */
   updateRecord(changedValues: FieldValues): Promise<FieldValues>;
 }

@@ -8,7 +8,6 @@ import { findRecord, getRecord } from '../orm/registry';
 import { createRecord, updateRecord } from '../orm/writeRecords';
 import {
   decodeId,
-  decodeText,
   decodeTimestamp,
   encodeOptional,
   encodeTimestamp,

@@ -116,6 +116,7 @@ async function openWorksheet(
   return {
     serverId: record.id,
     values: await decodeProperties(context, template, record),
+    rewrittenFields: listTemplateFields(template).filter(({ isWritable }) => isWritable),
     async updateRecord(changedValues) {
       // A write replaces the whole value, so every other property goes back exactly as it was just read.
       const properties = parseResponseValue(propertiesSchema, record[propertiesField]);

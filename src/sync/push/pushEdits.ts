@@ -14,6 +14,7 @@ import { isSignatureEdit } from '../../domain/taskOutbox';
 import type { Signature } from '../../domain/worksheet/worksheet';
 import { RejectedError } from '../../odoo/OdooError';
 import type { UpdatableRecord } from '../../odoo/ServerRecord';
+import { addUnansweredValues, listRewrittenValues, removeUnansweredValues } from './rewrittenFields';
 
 interface EditTarget {
   reference: EntityReference<EditableEntityType>;
@@ -33,7 +34,9 @@ export async function pushEdits(database: Database, target: EditTarget): Promise
   const sentEdits = await database.transaction().execute(async (transaction) => {
     // The technician may have edited the record during the read.
     const edits = (await listSendableEdits(transaction, target)).filter((edit) => fieldKeys.includes(edit.field.key));
-    return mergeEdits(transaction, edits, record.values);
+    const mergedEdits = await mergeEdits(transaction, edits, record.values);
+    await addUnansweredValues(transaction, listRewrittenValues(record, mergedEdits));
+    return mergedEdits;
   });
   if (sentEdits.length === 0) return;
 
@@ -41,6 +44,7 @@ export async function pushEdits(database: Database, target: EditTarget): Promise
     Object.fromEntries(sentEdits.map((edit) => [edit.field.key, edit.localValue])),
   );
   await database.transaction().execute(async (transaction) => {
+    await removeUnansweredValues(transaction, listRewrittenValues(record, sentEdits));
     for (const edit of sentEdits) await acknowledgeEdit(transaction, edit, storedValues[edit.field.key] ?? null);
   });
 }
