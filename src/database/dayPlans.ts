@@ -2,20 +2,20 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import { createDayPlan, type DayPlan } from '../domain/dayPlan';
 import { getDayRange } from '../domain/localDate';
-import type { LocalDate } from '../domain/time';
+import type { LocalDate, TimeRange } from '../domain/time';
 import type { Database } from './Database';
 import { HAS_UNSYNCED_WORK, listTaskSummaries, PLANNED_START } from './taskSummaries';
 
-function createOverlapCondition(date: LocalDate): RawBuilder<SqlBool> {
-  const { start, end } = getDayRange(date);
+function createOverlapCondition({ start, end }: TimeRange): RawBuilder<SqlBool> {
   return sql`(${PLANNED_START} < ${end} AND (${PLANNED_START} >= ${start} OR plannedEnd > ${start}))`;
 }
 
 /** Returns the tasks that overlap `date`. The plan of `today` also has the overdue, unscheduled and removed ones. */
 export async function getDayPlan(database: Database, date: LocalDate, today: LocalDate): Promise<DayPlan> {
-  const conditions = [createOverlapCondition(date)];
+  const day = getDayRange(date);
+  const conditions = [createOverlapCondition(day)];
   if (date === today) {
-    const isPastOrUnscheduled = sql`coalesce(${PLANNED_START}, 0) < ${getDayRange(date).start}`;
+    const isPastOrUnscheduled = sql`coalesce(${PLANNED_START}, 0) < ${day.start}`;
     // An overdue task that was finished today stays, so that the day's hours can be traced to their tasks.
     const hasTimeToday = sql`id IN (SELECT taskId FROM timeEntry WHERE date = ${date})`;
     conditions.push(
@@ -28,9 +28,13 @@ export async function getDayPlan(database: Database, date: LocalDate, today: Loc
 
 /** Returns, for each of `dates`, the number of its tasks that are neither removed nor cancelled. */
 export async function countTasksByDate(database: Database, dates: LocalDate[]): Promise<Record<LocalDate, number>> {
+  const start = Math.min(...dates.map((date) => getDayRange(date).start));
   return database
     .selectFrom('task')
-    .select(dates.map((date) => sql<number>`count(*) FILTER (WHERE ${createOverlapCondition(date)})`.as(date)))
+    .select(
+      dates.map((date) => sql<number>`count(*) FILTER (WHERE ${createOverlapCondition(getDayRange(date))})`.as(date)),
+    )
+    .where(createOverlapCondition({ start, end: Number.MAX_SAFE_INTEGER }))
     .where('removalReason', 'is', null)
     .where('status', '!=', 'cancelled')
     .executeTakeFirstOrThrow();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TECHNICIAN_CREDENTIALS, TECHNICIAN_USER_ID, COLLEAGUE_USER_ID } from '../../dev/odoo-server/accounts';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
-import { TEST_START_TIME } from '../support/createTestPlatform';
+import { planTaskAt } from '../support/planTaskAt';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton } from '../support/userActions';
 
@@ -21,19 +21,15 @@ function findTodayHeading() {
   return screen.findByRole('heading', { name: 'Today' });
 }
 
-function createRange(startOffsetMs) {
-  return { plannedStart: TEST_START_TIME + startOffsetMs, plannedEnd: TEST_START_TIME + startOffsetMs + HOUR_MS };
-}
-
 function isTaskListing({ model, rpcMethod }) {
   return model === 'project.task' && rpcMethod.endsWith('search_read');
 }
 
 test("acceptance 1: signing in runs the first sync, then Today lists the day's assigned tasks by time", async () => {
   const { office, network } = await renderApp({ isSignedIn: false });
-  office.createTask({ name: 'Afternoon task', ...createRange(6 * HOUR_MS) });
-  office.createTask({ name: 'Morning task', ...createRange(HOUR_MS) });
-  office.createTask({ name: "Tomorrow's task", ...createRange(DAY_MS) });
+  office.createTask({ name: 'Afternoon task', ...planTaskAt(6 * HOUR_MS) });
+  office.createTask({ name: 'Morning task', ...planTaskAt(HOUR_MS) });
+  office.createTask({ name: "Tomorrow's task", ...planTaskAt(DAY_MS) });
   office.createTask({ name: "Colleague's task", userId: COLLEAGUE_USER_ID });
   const heldListing = network.holdRequest(isTaskListing);
 

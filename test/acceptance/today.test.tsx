@@ -2,13 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findRunningTimer } from '../../src/database/timeEntries';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
-import { TEST_START_TIME } from '../support/createTestPlatform';
+import { planTaskAt } from '../support/planTaskAt';
 import { renderApp } from '../support/renderApp';
 import { enterText, openTask, pressButton } from '../support/userActions';
-
-function createRange(startOffsetMs) {
-  return { plannedStart: TEST_START_TIME + startOffsetMs, plannedEnd: TEST_START_TIME + startOffsetMs + HOUR_MS };
-}
 
 async function pullToRefresh() {
   const [scrollView] = screen.container.queryAll((element) => element.props.refreshControl !== undefined);
@@ -23,8 +19,8 @@ test('a day without tasks says so', async () => {
 
 test("one tap after an offline launch starts the next task's timer", async () => {
   const app = await renderApp();
-  await app.addTask(createRange(5 * HOUR_MS));
-  const { taskId } = await app.addTask(createRange(HOUR_MS));
+  await app.addTask(planTaskAt(5 * HOUR_MS));
+  const { taskId } = await app.addTask(planTaskAt(HOUR_MS));
   await app.setConnectionType('none');
   await app.restartApp();
 
@@ -55,7 +51,7 @@ test('the date switcher covers yesterday to seven days ahead', async () => {
 test('selecting another day lists the tasks of that day only', async () => {
   const app = await renderApp();
   await app.addTask({ name: 'Boiler service' });
-  await app.addTask({ name: 'Radiator repair', ...createRange(DAY_MS) });
+  await app.addTask({ name: 'Radiator repair', ...planTaskAt(DAY_MS) });
 
   await fireEvent.press(screen.getByRole('tab', { name: /^Tue 12/ }));
 
@@ -98,7 +94,7 @@ test('the day is fully downloaded only once its documents have arrived', async (
 
 test('the summary of changed tasks stays until it has been read', async () => {
   const app = await renderApp();
-  await app.addTask({ name: 'Emergency leak', ...createRange(DAY_MS) });
+  await app.addTask({ name: 'Emergency leak', ...planTaskAt(DAY_MS) });
 
   await pressButton('1 change to your jobs');
   expect(screen.getByText('Emergency leak')).toBeOnTheScreen();
@@ -110,7 +106,7 @@ test('the summary of changed tasks stays until it has been read', async () => {
 test('I4: an offline search for muller opens the task at Müller', async () => {
   const app = await renderApp();
   const customerId = app.office.createCustomer({ name: 'Müller' });
-  await app.addTask({ name: 'Boiler service', customerId, ...createRange(3 * DAY_MS) });
+  await app.addTask({ name: 'Boiler service', customerId, ...planTaskAt(3 * DAY_MS) });
   await app.setConnectionType('none');
 
   await pressButton('Search');
