@@ -4,7 +4,7 @@ if (!process.env.ODOO_URL) {
   throw new Error('test:odoo requires ODOO_URL, ODOO_DATABASE, ODOO_ADMIN_LOGIN and ODOO_ADMIN_PASSWORD');
 }
 
-const { ODOO_ADAPTER = 'task' } = process.env;
+const ODOO_ADAPTER = process.env.ODOO_ADAPTER ?? 'task';
 
 module.exports = {
   ...nodeProject,

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Choice } from '../../domain/field';
+import type { FilterableChoice } from '../../domain/worksheet/choices';
 import type { TemplateField } from '../../domain/worksheet/template';
 import type { GatewayContext } from '../GatewayContext';
 import { searchNestedRecords, type Domain } from '../orm/searchRecords';
@@ -13,7 +13,7 @@ export async function listChoices(
   { client }: GatewayContext,
   { relation, domain = [], choiceFilters = [] }: TemplateField,
   limit: number,
-): Promise<Choice[]> {
+): Promise<FilterableChoice[]> {
   if (!relation) return [];
   const filterKeys = choiceFilters.map((filter) => filter.key);
   const specification = Object.fromEntries(['display_name', ...filterKeys].map((fieldName) => [fieldName, {}]));
@@ -22,6 +22,6 @@ export async function listChoices(
   return records.map((record) => ({
     id: record.id,
     name: record.display_name ?? '',
-    ...(filterKeys.length > 0 && { filterValues: pick(record, filterKeys) as Choice['filterValues'] }),
+    ...(filterKeys.length > 0 && { filterValues: pick(record, filterKeys) as FilterableChoice['filterValues'] }),
   }));
 }
