@@ -73,3 +73,14 @@ test('the answers of a template that has become unreadable are kept as rejected'
 
   expect(await listOutbox()).toMatchObject([{ entityType: 'worksheet', syncState: 'rejected' }]);
 });
+
+test('default answers that the technician did not change reach the server with the completion', async () => {
+  const { context, office, templateId, taskId, recordId, runSync } = await createInspectionContext();
+  office.addTemplateField(templateId, { name: 'x_fuel', label: 'Fuel', type: 'char', defaultValue: 'Gas' });
+  await runSync();
+
+  await markTaskDone(context, taskId);
+  await runSync();
+
+  expect(office.listWorksheets(recordId)).toMatchObject([{ x_fuel: 'Gas' }]);
+});

@@ -6,18 +6,18 @@ import { listTimeEntries } from '../../database/timeEntries';
 import type { OutboxOperation } from '../../domain/outbox';
 import { RejectedError } from '../../odoo/OdooError';
 import type { SyncContext } from '../SyncContext';
+import { createDefaultWorksheet } from './createDefaultWorksheet';
 
 /** Completes a task that is still the technician's and still open. */
-export async function pushCompletion(
-  { database, gateway }: SyncContext,
-  operation: OutboxOperation<'completion'>,
-): Promise<void> {
+export async function pushCompletion(context: SyncContext, operation: OutboxOperation<'completion'>): Promise<void> {
+  const { database, gateway } = context;
   const [task] = await gateway.readTasks([operation.taskId]);
   if (!task || task.removalReason) throw new RejectedError({ reason: 'taskRemoved' });
   if (task.status === 'cancelled') throw new RejectedError({ reason: 'taskCancelled' });
 
   const isDoneByColleague = task.status === 'done' && operation.attemptCount === 0;
   if (!isDoneByColleague) {
+    await createDefaultWorksheet(context, task);
     if (!(await startAttempt(database, operation))) return;
     const timeEntries = await listTimeEntries(database, task.id);
     await gateway.completeTask(
