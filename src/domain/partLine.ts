@@ -44,7 +44,7 @@ export interface PartLine extends PartLineValues {
 
 export const MAX_QUANTITY = 99_999;
 /** Odoo's default precision of a product quantity. */
-export const QUANTITY_DECIMAL_DIGIT_COUNT = 2;
+const QUANTITY_DECIMAL_DIGIT_COUNT = 2;
 
 export function roundQuantity(quantity: number): number {
   return round(quantity, QUANTITY_DECIMAL_DIGIT_COUNT);

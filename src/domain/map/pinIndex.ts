@@ -16,8 +16,8 @@ export interface Pin {
   listSites(): LocatedSite[];
 }
 
-/** Of a tile 512 units wide, which spans one to two widths of the map. Pins of 48 dp then do not overlap. */
-const CLUSTER_RADIUS = 72;
+/** Of a tile 512 units wide, which spans one to two widths of the map. It is about the width of a pin. */
+const CLUSTER_RADIUS = 88;
 /** Beyond the closest zoom of a map, so that tasks at one address stay one pin instead of hiding each other. */
 const MAX_CLUSTER_ZOOM = 22;
 
@@ -39,7 +39,7 @@ export function createPinIndex(sites: Site[]): PinIndex {
 
 /** Lists the pins of `region` and of its surroundings, which a pan brings into view. */
 export function listPins(index: PinIndex, { latitude, longitude, latitudeDelta, longitudeDelta }: Region): Pin[] {
-  const zoom = Math.min(Math.log2(360 / longitudeDelta), MAX_CLUSTER_ZOOM);
+  const zoom = Math.min(Math.log2(360 / Math.max(latitudeDelta, longitudeDelta)), MAX_CLUSTER_ZOOM);
   const features = index.getClusters(
     [longitude - longitudeDelta, latitude - latitudeDelta, longitude + longitudeDelta, latitude + latitudeDelta],
     zoom,

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -73,14 +74,12 @@ export function MapScreen(): ReactElement {
         <SiteMap
           mapProvider={mapProvider}
           sites={sites}
-          showsUserPosition={position !== null}
+          userPosition={position}
           onFailure={() => setHasMapFailed(true)}
         />
         <View style={styles.footer}>
           {unlocatedCount > 0 && (
-            <Text variant="caption" color="secondaryText">
-              {t('map:unlocatedCount', { count: unlocatedCount })}
-            </Text>
+            <StatusLabel icon="map-marker-off-outline" label={t('map:unlocatedCount', { count: unlocatedCount })} />
           )}
           {doneToggle}
         </View>
@@ -91,7 +90,7 @@ export function MapScreen(): ReactElement {
   return (
     <Screen
       title={t('map:title')}
-      subtitle={t('map:taskCount', { count: sites.length })}
+      subtitle={sitesQuery.data && t('map:taskCount', { count: sites.length })}
       isScrollable={false}
       headerButtons={
         canShowMap && (

@@ -1,29 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
 import { compact } from 'es-toolkit';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createPinIndex, listPins, type Pin } from '../../../domain/map/pinIndex';
+import { createPinIndex, isLocated, listPins, type Pin } from '../../../domain/map/pinIndex';
 import { getEnclosingRegion, type Region } from '../../../domain/map/region';
 import { sortSites, type Site } from '../../../domain/map/site';
 import { SECOND_MS } from '../../../domain/time';
+import type { Position } from '../../../platform/LocationProvider';
 import type { MapPin, MapProvider } from '../../../platform/MapProvider';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { IconButton } from '../../components/IconButton';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
-import { createStyleHook, SIZES } from '../../theme/theme';
+import { SPACING } from '../../theme/theme';
+import { ClusterPin, SitePin } from './pins';
 import { SiteTile } from './SiteTile';
 
 const LOAD_TIMEOUT_MS = 15 * SECOND_MS;
 
 interface SiteMapProps {
   mapProvider: MapProvider;
-  /** At least one must have coordinates. */
+  /** Nearest first. At least one must have coordinates. */
   sites: Site[];
-  showsUserPosition: boolean;
+  userPosition: Position | null;
   onFailure: () => void;
 }
 
@@ -31,10 +34,10 @@ function getSitesRegion(sites: Site[]): Region {
   return getEnclosingRegion(compact(sites.map((site) => site.coordinates)));
 }
 
-export function SiteMap({ mapProvider, sites, showsUserPosition, onFailure }: SiteMapProps): ReactElement {
-  const styles = useStyles();
+export function SiteMap({ mapProvider, sites, userPosition, onFailure }: SiteMapProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { formatDate, formatTime } = useFormatter();
   const navigation = useNavigation();
   const [isLoaded, setIsLoaded] = useState(false);
   const [targetRegion, setTargetRegion] = useState(() => getSitesRegion(sites));
@@ -46,6 +49,17 @@ export function SiteMap({ mapProvider, sites, showsUserPosition, onFailure }: Si
   useEffect(() => {
     if (!isLoaded) return clock.setTimeout(() => reportFailure(), LOAD_TIMEOUT_MS);
   }, [clock, isLoaded]);
+
+  function isToday({ plannedStart }: Site): boolean {
+    return plannedStart !== null && isSameDay(plannedStart, clock.getTime());
+  }
+
+  function formatStart(site: Site): string | null {
+    if (site.plannedStart === null) return null;
+    return isToday(site)
+      ? formatTime(site.plannedStart)
+      : formatDate(site.plannedStart, { day: 'numeric', month: 'short' });
+  }
 
   function openTask({ taskId }: Site): void {
     setListedSites(null);
@@ -59,25 +73,23 @@ export function SiteMap({ mapProvider, sites, showsUserPosition, onFailure }: Si
     else setListedSites(clusterSites);
   }
 
+  function showSurroundings(): void {
+    setTargetRegion(getEnclosingRegion(compact([userPosition, sites.find(isLocated)?.coordinates])));
+  }
+
   function createMapPin({ id, position, siteCount, listSites }: Pin): MapPin {
     const site = siteCount === 1 ? listSites()[0] : undefined;
     return {
       id,
       position,
       accessibilityLabel: site
-        ? compact([site.customerName, site.taskName]).join(', ')
+        ? compact([site.customerName, site.taskName, formatStart(site)]).join(', ')
         : t('map:taskCount', { count: siteCount }),
       onPress: () => (site ? openTask(site) : openCluster(listSites())),
-      content: (
-        <View style={styles.pin}>
-          {site ? (
-            <Icon name={site.isDone ? 'check' : 'wrench'} color={site.isDone ? 'bezelSuccess' : 'bezelText'} />
-          ) : (
-            <Text variant="heading" color="bezelText" allowFontScaling={false}>
-              {siteCount}
-            </Text>
-          )}
-        </View>
+      content: site ? (
+        <SitePin label={formatStart(site)} isDone={site.isDone} isToday={isToday(site)} />
+      ) : (
+        <ClusterPin siteCount={siteCount} />
       ),
     };
   }
@@ -87,10 +99,15 @@ export function SiteMap({ mapProvider, sites, showsUserPosition, onFailure }: Si
       <mapProvider.MapView
         targetRegion={targetRegion}
         pins={listPins(pinIndex, visibleRegion).map(createMapPin)}
-        showsUserPosition={showsUserPosition}
+        showsUserPosition={userPosition !== null}
         onRegionChange={setVisibleRegion}
         onLoad={() => setIsLoaded(true)}
       />
+      {userPosition && (
+        <View style={styles.positionButton}>
+          <IconButton variant="key" icon="crosshairs-gps" label={t('map:showPosition')} onPress={showSurroundings} />
+        </View>
+      )}
       {listedSites && (
         <Dialog
           title={t('map:taskCount', { count: listedSites.length })}
@@ -106,16 +123,7 @@ export function SiteMap({ mapProvider, sites, showsUserPosition, onFailure }: Si
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   map: { flex: 1 },
-  pin: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: SIZES.target,
-    height: SIZES.target,
-    borderRadius: SIZES.target / 2,
-    borderWidth: 2,
-    borderColor: colors.bezelText,
-    backgroundColor: colors.bezel,
-  },
-}));
+  positionButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+});

@@ -44,7 +44,11 @@ export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>)
     return (
       <>
         {products.map((product) => (
-          <ProductTile key={product.id} product={product} onPress={() => addFoundProduct.run(taskId, product)} />
+          <ProductTile
+            key={product.id}
+            product={product}
+            onPress={() => !addFoundProduct.isPending && addFoundProduct.run(taskId, product)}
+          />
         ))}
         {products.length === 0 && <Text color="secondaryText">{t('parts:catalogue.noMatches')}</Text>}
         {products.length >= MAX_SEARCH_RESULT_COUNT && (

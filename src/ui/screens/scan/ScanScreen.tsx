@@ -26,6 +26,10 @@ import { PartLineTile } from '../parts/PartLineTile';
 import { ProductTile } from '../parts/ProductTile';
 import { Viewfinder } from './Viewfinder';
 
+function mayBeEquipment({ kind, productId, serial }: PartLine): boolean {
+  return kind === 'part' && (productId === null || serial !== null);
+}
+
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
   const { taskId } = route.params;
   const { t } = useTranslation();
@@ -81,7 +85,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
             <StatusLabel icon="information" color="warning" label={t('parts:scan.alreadyListed')} />
           )}
           <PartLineTile key={scannedLine.id} line={scannedLine} onEdit={() => setEditedLine(scannedLine)} />
-          {scannedLine.kind === 'part' && (
+          {mayBeEquipment(scannedLine) && (
             <Button
               icon="water-boiler"
               label={t('parts:scan.markAsEquipment')}
