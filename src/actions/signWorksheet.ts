@@ -57,7 +57,7 @@ export async function signWorksheet(context: ActionContext, request: SigningRequ
   if (reviewedSummary && !isEqual(summary, reviewedSummary)) return { outcome: 'summaryChanged' };
 
   const image = { bytes: pngBytes, fileName: 'signature.png', mimeType: 'image/png' };
-  const signature = { file: { ...(await storeTaskFile(context, taskId, image)), signerName }, signedAt };
+  const signature = { file: { ...(await storeTaskFile(context, taskId, image)), signerName, signedAt }, signedAt };
   const title = translate('signing:report.title');
   const report = createTaskReport({ title, summary, attachments: work.attachments, signature }, context);
   const reportFile = await storeServiceReport(context, taskId, report);

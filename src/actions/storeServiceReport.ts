@@ -11,7 +11,7 @@ import type { ActionContext } from './ActionContext';
 import { storeTaskFile } from './storeTaskFile';
 
 /** The print engine holds every image in memory. Further images appear by their file name. */
-export const MAX_REPORT_IMAGE_COUNT = 60;
+const MAX_REPORT_IMAGE_COUNT = 60;
 const REPORT_IMAGE_EDGE = 640;
 const REPORT_IMAGE_QUALITY = 0.6;
 /** A smaller image, such as a signature, is inlined as it is: JPEG would turn its transparent pixels black. */

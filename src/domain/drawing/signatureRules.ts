@@ -3,7 +3,7 @@ import { getStrokeBounds, type Stroke } from './stroke';
 export const MAX_SIGNATURE_EDGE = 1024;
 export const MAX_SIGNER_NAME_LENGTH = 100;
 
-/** In dp. A finger that rests or taps on the screen drifts less than this. */
+/** About 2.5 mm. A finger that rests or taps on the screen drifts less. */
 const MIN_STROKE_EXTENT = 16;
 
 /** Whether `strokes` contain a line, and not only dots. */

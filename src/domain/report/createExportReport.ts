@@ -64,7 +64,7 @@ function listNoteLines({ notes }: ExportedWork, { locale }: Localization): Summa
   const { formatDateTime } = createFormatter(locale);
   return notes
     .filter(({ kind }) => kind !== 'partLine')
-    .map(({ id, createdAt, text }) => ({ entityId: id, label: formatDateTime(createdAt), value: text }));
+    .map(({ id, createdAt, text }) => ({ entityIds: [id], label: formatDateTime(createdAt), value: text }));
 }
 
 function listFileLines(work: ExportedWork, { locale, translate }: Localization): SummaryLine[] {
@@ -84,8 +84,9 @@ function listFileLines(work: ExportedWork, { locale, translate }: Localization):
 
 /** Says whether Odoo has the line's record, so that the office does not enter hours or parts twice. */
 function addSyncDetail(line: SummaryLine, { operations }: ExportedWork, { translate }: Localization): SummaryLine {
-  if (line.entityId === undefined) return line;
-  const deliveryState = getDeliveryState(operations.find(({ entityId }) => entityId === line.entityId));
+  const { entityIds } = line;
+  if (!entityIds) return line;
+  const deliveryState = getDeliveryState(operations.find(({ entityId }) => entityIds.includes(entityId)));
   return { ...line, detail: compact([line.detail, translate(`export:delivery.${deliveryState}`)]).join('\n') };
 }
 

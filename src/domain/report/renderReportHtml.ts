@@ -22,9 +22,9 @@ export function renderTaskReport(report: TaskReport, files: InlineFiles): string
     `<article><header><p>${escapeUTF8(title)}</p><h1>${escapeUTF8(summary.taskName)}</h1></header>`,
     renderLines(summary.headerLines, files),
     ...summary.sections.map((section) => renderHeading(section.title) + renderLines(section.lines, files)),
+    signature ? renderSignature(signature, files) : '',
     photos.length > 0 ? renderHeading(photoTitle) : '',
     ...photos.map((photo) => renderPhoto(photo, files)),
-    signature ? renderSignature(signature, files) : '',
     '</article>',
   ].join('');
 }
@@ -50,7 +50,7 @@ function renderFileValue(file: StoredFile, value: string, files: InlineFiles): s
 }
 
 function renderPhoto({ file, label, caption }: ReportPhoto, files: InlineFiles): string {
-  const captionHtml = `<b>${escapeUTF8(label)}</b> ${escapeUTF8(caption ?? '')}`;
+  const captionHtml = `<b>${escapeUTF8(label)}</b><br>${escapeUTF8(caption ?? '')}`;
   return `<figure>${renderImage(file, files)}<figcaption>${captionHtml}</figcaption></figure>`;
 }
 

@@ -38,7 +38,7 @@ function summarizeTime(entries: TimeEntry[], time: Timestamp, { locale, translat
   const countedEntries = entries.map((entry) => ({ ...entry, hours: getHoursUntil(entry, time) }));
 
   const lines = countedEntries.map(({ id, date, hours, description, isTravel, isRunning }) => ({
-    entityId: isRunning ? undefined : id,
+    entityIds: isRunning ? undefined : [id],
     label: translate(isTravel ? 'signing:summary.travel' : 'signing:summary.work', {
       date: formatter.formatDate(date),
     }),
@@ -55,7 +55,7 @@ function getHoursUntil({ hours, isRunning, startedAt }: TimeEntry, time: Timesta
 
 function summarizePartLine(line: PartLine, { locale, translate }: Localization): SummaryLine {
   return {
-    entityId: line.id,
+    entityIds: compact([line.id, line.noteId]),
     label: getPartLineName(line),
     detail: formatTrackingNumbers(line, translate).join(', '),
     value: line.kind === 'part' ? `× ${createFormatter(locale).formatNumber(line.quantity)}` : '',

@@ -14,8 +14,8 @@ export interface SummaryLine {
   value: string;
   /** The image, signature or file that `value` names. */
   file?: StoredFile;
-  /** The local UUID of the record that the line shows, if that record is sent by itself. */
-  entityId?: string;
+  /** The local UUIDs of the records that carry the line to the server. Absent for an answer. */
+  entityIds?: string[];
   isTotal?: boolean;
 }
 

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { IncompleteReason } from '../../domain/note';
 import type { TaskId } from '../../domain/task';
 
 /** The parameters of each route. */
@@ -22,7 +23,7 @@ export type Routes = {
   Photo: { taskId: TaskId; photoId: string };
   PhotoDrawing: { taskId: TaskId; photoId: string };
   Notes: { taskId: TaskId };
-  CannotFinish: { taskId: TaskId };
+  CannotFinish: { taskId: TaskId; reason?: IncompleteReason };
   Time: { taskId: TaskId };
   Parts: { taskId: TaskId };
   Catalogue: { taskId: TaskId };

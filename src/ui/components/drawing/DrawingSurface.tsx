@@ -3,7 +3,7 @@ import { memo, useMemo, type Dispatch, type ReactElement, type SetStateAction } 
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { extendLastStroke, getStrokePath, type Stroke } from '../../../domain/drawing/stroke';
+import { extendLastStroke, getStrokePath, type Point, type Stroke } from '../../../domain/drawing/stroke';
 
 interface DrawingSurfaceProps {
   accessibilityLabel: string;
@@ -11,7 +11,9 @@ interface DrawingSurfaceProps {
   color: string;
   width: number;
   /** The number of dp in one unit of `strokes` and `width`. */
-  scale?: number;
+  scale: number;
+  /** The distance in dp from the top edge to the origin of `strokes`. */
+  originY?: number;
   strokes: Stroke[];
   setStrokes: Dispatch<SetStateAction<Stroke[]>>;
 }
@@ -34,23 +36,21 @@ export function DrawingSurface({
   accessibilityLabel,
   color,
   width,
-  scale = 1,
+  scale,
+  originY = 0,
   strokes,
   setStrokes,
 }: DrawingSurfaceProps): ReactElement {
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('drawing')
-        .runOnJS(true)
-        .minDistance(0)
-        .maxPointers(1)
-        .onBegin(({ x, y }) =>
-          setStrokes((previous) => [...previous, { color, width, points: [{ x: x / scale, y: y / scale }] }]),
-        )
-        .onUpdate(({ x, y }) => setStrokes((previous) => extendLastStroke(previous, { x: x / scale, y: y / scale }))),
-    [color, scale, setStrokes, width],
-  );
+  const panGesture = useMemo(() => {
+    const convertPoint = ({ x, y }: Point): Point => ({ x: x / scale, y: (y - originY) / scale });
+    return Gesture.Pan()
+      .withTestId('drawing')
+      .runOnJS(true)
+      .minDistance(0)
+      .maxPointers(1)
+      .onBegin((touch) => setStrokes((previous) => [...previous, { color, width, points: [convertPoint(touch)] }]))
+      .onUpdate((touch) => setStrokes((previous) => extendLastStroke(previous, convertPoint(touch))));
+  }, [color, originY, scale, setStrokes, width]);
 
   // On Android a modal is a separate window, which the app's own gesture root does not cover.
   return (
@@ -58,7 +58,7 @@ export function DrawingSurface({
       <GestureDetector gesture={panGesture}>
         <View accessible role="img" aria-label={accessibilityLabel} style={styles.fill}>
           <Canvas style={styles.fill}>
-            <Group transform={[{ scale }]}>
+            <Group transform={[{ translateY: originY }, { scale }]}>
               {strokes.map((stroke, index) => (
                 <StrokePath key={index} stroke={stroke} />
               ))}

@@ -7,19 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isSignatureDrawn, MAX_SIGNER_NAME_LENGTH, normalizeSignerName } from '../../../domain/drawing/signatureRules';
 import type { Stroke } from '../../../domain/drawing/stroke';
 import { useAction } from '../../hooks/useAction';
-import { createStyleHook, SIZES, SPACING, useColors } from '../../theme/theme';
+import { createStyleHook, SPACING } from '../../theme/theme';
 import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
-import { Header, MAX_HEADER_FONT_SCALE } from '../Header';
+import { Header } from '../Header';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { Toast } from '../Toast';
-import { DrawingSurface } from './DrawingSurface';
 import { renderSignature } from './renderDrawing';
-
-const STROKE_WIDTH = 3;
+import { SignatureArea } from './SignatureArea';
 
 export interface DrawnSignature {
   pngBytes: Uint8Array;
@@ -36,7 +34,6 @@ interface SignaturePadProps {
 /** Open while mounted. It is a modal, because on a route the swipe-back gesture would interrupt a stroke. */
 export function SignaturePad({ title, onAccept, onCancel }: SignaturePadProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -118,23 +115,11 @@ export function SignaturePad({ title, onAccept, onCancel }: SignaturePadProps): 
         />
         {!isLandscape && nameField}
         <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
-          <View style={styles.drawingArea}>
-            <Text
-              variant="label"
-              color="secondaryText"
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.hint}
-            >
-              {isDrawn && signerName === null ? t('signing:refusals.signerNameMissing') : t('signing:pad.hint')}
-            </Text>
-            <DrawingSurface
-              accessibilityLabel={t('signing:pad.drawingArea')}
-              color={colors.text}
-              width={STROKE_WIDTH}
-              strokes={strokes}
-              setStrokes={setStrokes}
-            />
-          </View>
+          <SignatureArea
+            hint={t(isDrawn && signerName === null ? 'signing:refusals.signerNameMissing' : 'signing:pad.hint')}
+            strokes={strokes}
+            setStrokes={setStrokes}
+          />
           {isLandscape && (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -159,22 +144,4 @@ const useStyles = createStyleHook((colors) => ({
   nameField: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   sidebar: { flexGrow: 0, width: '35%' },
   sidebarContent: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md },
-  drawingArea: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    margin: SPACING.lg,
-    overflow: 'hidden',
-    borderRadius: SIZES.cornerRadius,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.tile,
-  },
-  hint: {
-    minHeight: '30%',
-    marginHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-    textAlign: 'center',
-  },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { reportIncompleteTask } from '../../../actions/reportIncompleteTask';
 import type { RealEndRequest } from '../../../actions/stopTimer';
-import { INCOMPLETE_REASONS, MAX_NOTE_LENGTH, type IncompleteReason } from '../../../domain/note';
+import { INCOMPLETE_REASONS, MAX_NOTE_LENGTH } from '../../../domain/note';
 import { Button } from '../../components/Button';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { Screen } from '../../components/Screen';
@@ -21,7 +21,7 @@ export function CannotFinishScreen({ route, navigation }: ScreenProps<'CannotFin
   const { t } = useTranslation();
   const showToast = useToast();
   const taskName = useTaskName(taskId);
-  const [reason, setReason] = useState<IncompleteReason | null>(null);
+  const [reason, setReason] = useState(route.params.reason ?? null);
   const [comment, setComment] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [realEndRequest, setRealEndRequest] = useState<RealEndRequest | null>(null);

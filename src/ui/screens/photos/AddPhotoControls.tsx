@@ -1,15 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { addPhoto, type AddPhotoResult } from '../../../actions/addPhoto';
 import { importPhotos } from '../../../actions/importPhotos';
 import { takePhoto } from '../../../actions/takePhoto';
-import type { PhotoTag } from '../../../domain/attachment';
-import { PHOTO_TAGS, type PhotoTarget } from '../../../domain/photo';
-import type { TaskId } from '../../../domain/task';
+import type { PhotoTarget } from '../../../domain/photo';
 import { Button } from '../../components/Button';
-import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useAction } from '../../hooks/useAction';
@@ -21,10 +18,15 @@ async function addCameraPhoto(services: UiServices, target: PhotoTarget): Promis
   return uri === null ? null : addPhoto(services, { ...target, uri });
 }
 
-export function AddPhotoControls({ taskId, canUseCamera }: { taskId: TaskId; canUseCamera: boolean }): ReactElement {
+export function AddPhotoControls({
+  target,
+  canUseCamera,
+}: {
+  target: PhotoTarget;
+  canUseCamera: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [tag, setTag] = useState<PhotoTag>('found');
   const cameraAction = useAction(addCameraPhoto, {
     onSuccess: (result) => result?.outcome === 'tooLarge' && showToast(t('photos:tooLarge'), 'error'),
   });
@@ -35,33 +37,25 @@ export function AddPhotoControls({ taskId, canUseCamera }: { taskId: TaskId; can
   const isBusy = cameraAction.isPending || importAction.isPending;
 
   return (
-    <>
-      <ChoiceGroup
-        label={t('photos:nextTag')}
-        options={PHOTO_TAGS.map((id) => ({ id, name: t(`photos:tags.${id}`) }))}
-        value={tag}
-        onChange={setTag}
+    <Row>
+      <IconButton
+        variant="key"
+        icon="image-plus"
+        label={t('photos:import')}
+        isDisabled={isBusy}
+        onPress={() => importAction.run(target)}
       />
-      <Row>
-        <IconButton
-          variant="key"
-          icon="image-plus"
-          label={t('photos:import')}
-          isDisabled={isBusy}
-          onPress={() => importAction.run({ taskId, tag })}
+      <View style={styles.mainAction}>
+        <Button
+          variant="primary"
+          icon="camera"
+          label={t('photos:take')}
+          isDisabled={!canUseCamera}
+          isBusy={isBusy}
+          onPress={() => cameraAction.run(target)}
         />
-        <View style={styles.mainAction}>
-          <Button
-            variant="primary"
-            icon="camera"
-            label={t('photos:take')}
-            isDisabled={!canUseCamera}
-            isBusy={isBusy}
-            onPress={() => cameraAction.run({ taskId, tag })}
-          />
-        </View>
-      </Row>
-    </>
+      </View>
+    </Row>
   );
 }
 

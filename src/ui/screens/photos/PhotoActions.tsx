@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { deletePhoto } from '../../../actions/deletePhoto';
 import type { Photo } from '../../../domain/photo';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/useToast';
 import { CaptionDialog } from './CaptionDialog';
+
+/** Above this, labelled buttons would take a second row from the photo. */
+const MAX_LABELLED_FONT_SCALE = 1.15;
+
+function PhotoButton(props: { icon: IconName; label: string; onPress: () => void }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return fontScale > MAX_LABELLED_FONT_SCALE ? <IconButton variant="key" {...props} /> : <Button fillsRow {...props} />;
+}
 
 export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +38,7 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
   const isOwnPhoto = photo.origin === 'phone';
 
   return (
-    <Row wraps>
+    <Row wraps isJustified>
       {isOwnPhoto && photo.serverId === null && (
         <IconButton
           variant="key"
@@ -37,14 +47,17 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
           onPress={() => setOpenDialog('delete')}
         />
       )}
-      <Button
-        fillsRow
+      <PhotoButton
         icon="draw"
         label={t('photos:drawing.button')}
         onPress={() => navigation.navigate('PhotoDrawing', { taskId: photo.taskId, photoId: photo.id })}
       />
       {isOwnPhoto && (
-        <Button fillsRow icon="text-short" label={t('photos:caption')} onPress={() => setOpenDialog('caption')} />
+        <PhotoButton
+          icon="text-box-edit-outline"
+          label={t('photos:caption')}
+          onPress={() => setOpenDialog('caption')}
+        />
       )}
       {isOwnPhoto && openDialog === 'caption' && <CaptionDialog photo={photo} onClose={closeDialog} />}
       {openDialog === 'delete' && (

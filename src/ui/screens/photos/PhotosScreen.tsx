@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { PhotoTag } from '../../../domain/attachment';
+import { PHOTO_TAGS } from '../../../domain/photo';
+import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { PermissionPrompt } from '../../components/PermissionPrompt';
 import { QueryView } from '../../components/QueryView';
@@ -15,24 +18,42 @@ import { AddPhotoControls } from './AddPhotoControls';
 import { PhotoTile } from './PhotoTile';
 import { usePhotos } from './usePhotos';
 
-/** At the default text size. */
+// Both are in dp at the default text size.
 const MIN_COLUMN_WIDTH = 136;
+/** In a lower window the tag scrolls with the grid, which the action bar would otherwise hide. */
+const MIN_HEIGHT_FOR_FIXED_TAG = 500;
 
 export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>): ReactElement {
   const { taskId } = route.params;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const taskName = useTaskName(taskId);
   const permission = useCameraPermission();
   const query = usePhotos(taskId);
+  const [tag, setTag] = useState<PhotoTag>('found');
   const isCameraRefused = permission !== null && permission !== 'granted';
+  const isTagFixed = height >= MIN_HEIGHT_FOR_FIXED_TAG * fontScale;
+
+  const tagField = (
+    <ChoiceGroup
+      label={t('photos:nextTag')}
+      options={PHOTO_TAGS.map((id) => ({ id, name: t(`photos:tags.${id}`) }))}
+      value={tag}
+      onChange={setTag}
+    />
+  );
 
   return (
     <Screen
       title={t('photos:title')}
       subtitle={taskName}
       isScrollable={false}
-      actions={<AddPhotoControls taskId={taskId} canUseCamera={permission === 'granted'} />}
+      actions={
+        <>
+          {isTagFixed && tagField}
+          <AddPhotoControls target={{ taskId, tag }} canUseCamera={permission === 'granted'} />
+        </>
+      }
     >
       <QueryView query={query}>
         {(photos) => (
@@ -43,11 +64,10 @@ export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>): Reac
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.grid}
             ListHeaderComponent={
-              isCameraRefused ? (
-                <View style={styles.prompt}>
-                  <PermissionPrompt message={t('photos:cameraDenied')} />
-                </View>
-              ) : null
+              <View style={styles.listHeader}>
+                {isCameraRefused && <PermissionPrompt message={t('photos:cameraDenied')} />}
+                {!isTagFixed && tagField}
+              </View>
             }
             ListEmptyComponent={
               <EmptyState icon="camera-outline" title={t('photos:empty.title')} message={t('photos:empty.message')} />
@@ -62,4 +82,7 @@ export function PhotosScreen({ route, navigation }: ScreenProps<'Photos'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ grid: { padding: SPACING.md }, prompt: { padding: SPACING.xs } });
+const styles = StyleSheet.create({
+  grid: { padding: SPACING.md, paddingTop: SPACING.xs },
+  listHeader: { gap: SPACING.md, padding: SPACING.xs },
+});

@@ -5,6 +5,7 @@ import { isBitmapType } from '../../../domain/photo';
 import type { SummaryLine, WorkSummary } from '../../../domain/report/workSummary';
 import type { TaskId } from '../../../domain/task';
 import { Readout } from '../../components/Readout';
+import { Row } from '../../components/Row';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TaskImage } from '../../components/TaskImage';
 import { Text } from '../../components/Text';
@@ -12,6 +13,8 @@ import { Tile } from '../../components/Tile';
 import { createStyleHook, SPACING } from '../../theme/theme';
 
 const IMAGE_HEIGHT = 120;
+/** A value up to this length stays beside its label, and the label wraps instead. */
+const MAX_INLINE_VALUE_LENGTH = 7;
 
 export function SummaryView({ taskId, summary }: { taskId: TaskId; summary: WorkSummary }): ReactElement {
   return (
@@ -33,10 +36,10 @@ function SummaryLines({ taskId, lines }: { taskId: TaskId; lines: SummaryLine[] 
     <Tile>
       {lines.map(({ label, detail, value, file, isTotal }, index) => (
         <View key={index} accessible style={[styles.line, index > 0 && styles.divided]}>
-          <View style={styles.labelAndValue}>
+          <Row isJustified wraps={value.length > MAX_INLINE_VALUE_LENGTH}>
             {isTotal ? <Text variant="heading">{label}</Text> : <Text color="secondaryText">{label}</Text>}
             {isTotal ? <Readout isCompact value={value} /> : <Text style={styles.value}>{value}</Text>}
-          </View>
+          </Row>
           {!!detail && (
             <Text variant="caption" color="secondaryText">
               {detail}
@@ -61,13 +64,6 @@ function SummaryLines({ taskId, lines }: { taskId: TaskId; lines: SummaryLine[] 
 const useStyles = createStyleHook((colors) => ({
   line: { gap: SPACING.xs },
   divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.divider },
-  labelAndValue: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.lg,
-  },
-  value: { fontWeight: '600' },
+  value: { flexShrink: 0, maxWidth: '100%', fontWeight: '600' },
   image: { height: IMAGE_HEIGHT },
 }));

@@ -49,6 +49,13 @@ export function WorkReview({ work, onSign }: { work: TaskWork; onSign: (summary:
       <SummaryView taskId={taskId} summary={summary} />
       {photoCount > 0 && <StatusLabel icon="camera-outline" label={t('signing:photoCount', { count: photoCount })} />}
       <Text>{t('signing:statement')}</Text>
+      {work.task.status === 'open' && (
+        <Button
+          variant="plain"
+          label={t('signing:refuseToSign')}
+          onPress={() => navigation.navigate('CannotFinish', { taskId, reason: 'signatureRefused' })}
+        />
+      )}
     </Screen>
   );
 }
