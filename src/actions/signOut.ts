@@ -19,8 +19,9 @@ export async function signOut(context: AccountContext): Promise<void> {
     // Signing out works offline, so it neither waits for the server nor fails with it.
     if (sessionId !== null) endServerSession(context, serverUrl, sessionId).catch(noop);
 
-    await database.transaction().execute(deleteAllRows);
+    // The account goes last, so an interrupted sign-out can be repeated and leaves no file behind.
     await fileStore.deleteAllFiles();
+    await database.transaction().execute(deleteAllRows);
     await compactDatabase(database);
   });
 }
