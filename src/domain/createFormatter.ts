@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit';
 
 import type { LocalDate, Timestamp } from './time';
 
@@ -22,13 +23,25 @@ export interface Formatter {
 const DATE_FORMAT: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
 const TIME_FORMAT: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
 
+// Creating an Intl formatter costs far more than using one.
+const getNumberFormat = memoize((locale: string) => new Intl.NumberFormat(locale));
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+function getDateTimeFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  // A formatter keeps the time zone in which it was created, so the key includes the current offset.
+  const key = JSON.stringify([locale, options, new Date().getTimezoneOffset()]);
+  const format = dateTimeFormats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  dateTimeFormats.set(key, format);
+  return format;
+}
+
 export function createFormatter(locale: string): Formatter {
   return {
-    formatTime: (timestamp) => new Date(timestamp).toLocaleTimeString(locale, TIME_FORMAT),
+    formatTime: (timestamp) => getDateTimeFormat(locale, TIME_FORMAT).format(timestamp),
     formatDate: (date, options = DATE_FORMAT) =>
-      (typeof date === 'string' ? parseISO(date) : new Date(date)).toLocaleDateString(locale, options),
-    formatDateTime: (timestamp) => new Date(timestamp).toLocaleString(locale, { ...DATE_FORMAT, ...TIME_FORMAT }),
-    formatNumber: (value) => value.toLocaleString(locale),
+      getDateTimeFormat(locale, options).format(typeof date === 'string' ? parseISO(date) : date),
+    formatDateTime: (timestamp) => getDateTimeFormat(locale, { ...DATE_FORMAT, ...TIME_FORMAT }).format(timestamp),
+    formatNumber: (value) => getNumberFormat(locale).format(value),
     formatHours(hours) {
       const minuteCount = Math.round(Math.abs(hours) * 60);
       return `${hours < 0 ? '-' : ''}${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`;

@@ -79,6 +79,17 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test.each([{ isDatabaseListDisabled: true }, { isMultiDatabase: true }])(
+  'a server with %j asks for the database',
+  async (serverOptions) => {
+    await renderApp({ isSignedIn: false, ...serverOptions });
+
+    await submitSignIn({ Server: 'erp.odoo.example' });
+
+    expect(await screen.findByText(/^The server did not say which database/)).toBeOnTheScreen();
+  },
+);
+
 test('a server without Field Service is refused with its own message', async () => {
   await renderApp({ isSignedIn: false, variant: 'none' });
 

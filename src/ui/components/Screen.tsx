@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollViewProps } from 'react-native';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -10,12 +10,15 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { createStyleHook, SPACING } from '../theme/theme';
 import { RunningTimerBar } from '../timer/RunningTimerBar';
 import { ActionBar } from './ActionBar';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Toast } from './Toast';
+
+/** The room that stays visible below a focused input. */
+const FIELD_ERROR_HEIGHT = 48;
 
 interface ScreenFrameProps {
   title: string;
@@ -50,6 +53,7 @@ export function Screen({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
@@ -80,7 +84,8 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={footerHeight - insets.bottom + SIZES.target}
+          tabIndex={0}
+          bottomOffset={footerHeight - insets.bottom + FIELD_ERROR_HEIGHT * fontScale}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           {...scrollViewProps}

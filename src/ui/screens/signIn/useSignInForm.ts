@@ -33,7 +33,12 @@ export function useSignInForm(): SignInForm {
   const filledNameRef = useRef('');
   const discover = useAction(discoverDatabases, { errorMessage: t('account:refusal.unreachable') });
   const { runAttempt, totpDialog } = useAuthentication({
-    onRefusal: (reason, message) => showError(REFUSED_FIELDS[reason] ?? 'password', message),
+    onRefusal(reason, message) {
+      // An unreachable server also leaves the database empty, and then the connection is the cause to name.
+      const isDatabaseMissing = reason !== 'unreachable' && form.getValues('databaseName').trim() === '';
+      if (isDatabaseMissing) showError('databaseName', t('account:missing.databaseName'));
+      else showError(REFUSED_FIELDS[reason] ?? 'password', message);
+    },
   });
 
   function showError(fieldName: keyof Credentials, message: string): void {
