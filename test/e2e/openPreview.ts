@@ -7,6 +7,9 @@ import { chromium } from 'playwright-core';
 import { createFakeOdooServer } from '../../dev/odoo-server/createFakeOdooServer';
 import { startHttpServer } from '../../dev/odoo-server/startHttpServer';
 
+/** Metro builds each bundle during the first request for it. */
+const BUNDLING_TIMEOUT_MS = 180_000;
+
 export type Preview = Awaited<ReturnType<typeof openPreview>>;
 
 function getChromiumPath() {
@@ -45,9 +48,13 @@ export async function openPreview({
     httpServer.close();
   }
 
-  // Metro builds the bundle during the first request.
-  await page.goto(`${process.env.PREVIEW_URL}/?odooPort=${odooPort}&fontScale=${fontScale}&camera=${camera}`, {
-    timeout: 300_000,
-  });
+  try {
+    const url = `${process.env.PREVIEW_URL}/?odooPort=${odooPort}&fontScale=${fontScale}&camera=${camera}`;
+    await page.goto(url, { timeout: BUNDLING_TIMEOUT_MS });
+    await page.getByRole('textbox').first().waitFor({ timeout: BUNDLING_TIMEOUT_MS });
+  } catch (error) {
+    await close();
+    throw new Error(`The preview did not start. errorMessages: ${errorMessages.join('\n')}`, { cause: error });
+  }
   return { page, odooServer, errorMessages, close };
 }
