@@ -30,5 +30,5 @@ test.each([
 test('T2: a date whose midnight does not exist is unchanged', () => {
   setTimeZone('America/Sao_Paulo');
 
-  expect(formatFieldValue({ type: 'date' }, '2016-10-16', context)).toBe('16.10.2016');
+  expect(formatFieldValue({ type: 'date' }, '2016-10-16', context)).toBe('16. Okt. 2016');
 });

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 /** The code point of zero in the Arabic-Indic, Persian, Devanagari, Bengali and full-width digits. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
@@ -6,6 +8,10 @@ const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?(,\d\
 
 /** One separator that can be read as a group separator and as a decimal separator. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+const getNumberFormat = memoize(
+  (locale: string) => new Intl.NumberFormat(locale, { useGrouping: false, maximumSignificantDigits: 15 }),
+);
 
 /**
  * Parses a typed number. A comma and a point both work as the decimal separator, since a keypad may offer either.
@@ -31,7 +37,7 @@ export function isAmbiguousDecimal(text: string, locale: string): boolean {
 
 /** Formats `value` without group separators, so that `parseDecimal` reads it back. */
 export function formatDecimal(value: number, locale: string): string {
-  return value.toLocaleString(locale, { useGrouping: false, maximumSignificantDigits: 15 });
+  return getNumberFormat(locale).format(value);
 }
 
 export function getDecimalSeparator(locale: string): string {

@@ -23,6 +23,10 @@ test.each([
   expect(parseAnswerText({ type }, text, 12, 'de-DE')).toEqual({ value: null, inputError });
 });
 
+test('a group separator in an integer is not ambiguous', () => {
+  expect(parseAnswerText({ type: 'integer' }, '12.500', null, 'de-DE')).toEqual({ value: 12500 });
+});
+
 test('a typed percentage is stored as a fraction', () => {
   expect(parseAnswerText({ type: 'float', widget: 'percentage' }, '92,3', null, 'de-DE')).toEqual({ value: 0.923 });
 });

@@ -45,8 +45,10 @@ export function parseAnswerText(
 }
 
 function parseNumber({ type, widget }: TypedField, text: string, locale: string): ParsedAnswer {
-  if (isAmbiguousDecimal(text, locale) && type !== 'integer') return { value: null, inputError: 'ambiguousNumber' };
-  const value = parseDecimal(text, locale);
+  const isAmbiguous = isAmbiguousDecimal(text, locale);
+  if (isAmbiguous && type !== 'integer') return { value: null, inputError: 'ambiguousNumber' };
+  // In an integer, the ambiguous separator can only be a group separator.
+  const value = parseDecimal(isAmbiguous ? text.replace(/[.,]/, '') : text, locale);
   if (type === 'integer' && !Number.isInteger(value)) return { value: null, inputError: 'invalidInteger' };
   if (value === null) return { value: null, inputError: 'invalidNumber' };
   if (type === 'integer' && Math.abs(value) > MAX_INTEGER) return { value: null, inputError: 'integerTooLarge' };

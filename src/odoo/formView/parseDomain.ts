@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { unparse, type ExprNode } from 'py-ast';
 
 import { evaluateExpression } from '../../domain/expression/evaluateExpression';
@@ -22,7 +23,9 @@ interface ParsedDomain {
  * Splits a domain into the conditions that the server applies during a sync and those that depend on other answers.
  * A condition that fits neither is left out, so the choices are never fewer than in Odoo.
  */
-export function parseDomain(source: string | unknown[], constants: PythonDict): ParsedDomain {
+export function parseDomain(source: string | unknown[], viewConstants: PythonDict): ParsedDomain {
+  // The context holds the id of one task, and every task of a template shares the choices.
+  const constants = omit(viewConstants, ['context']);
   const constantDomain = typeof source === 'string' ? evaluateExpression(source, constants) : source;
   if (Array.isArray(constantDomain)) return { domain: constantDomain, choiceFilters: [] };
 
@@ -59,7 +62,8 @@ function parseChoiceFilter(node: ExprNode): ChoiceFilter[] {
   const key = getConstant(keyNode);
   const operator = FILTER_OPERATORS.find((candidate) => candidate === getConstant(operatorNode));
   if (typeof key !== 'string' || key.includes('.') || !operator || !operandNode) return [];
-  return [{ key, operator, operand: unparse(operandNode) }];
+  const operand = unparse(operandNode);
+  return /\bcontext\b/.test(operand) ? [] : [{ key, operator, operand }];
 }
 
 function getConstant(node: ExprNode | undefined): unknown {

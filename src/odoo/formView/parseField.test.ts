@@ -92,6 +92,13 @@ describe('domains', () => {
     });
   });
 
+  test('a condition on the context is left out', () => {
+    expect(parseDomainAttribute("[('task_id', '=', context.get('default_x_project_task_id'))]")).toMatchObject({
+      domain: [],
+      choiceFilters: [],
+    });
+  });
+
   test('a disjunction that depends on another answer is left out', () => {
     expect(parseDomainAttribute("['|', ('a', '=', x_category), ('b', '=', 1), ('c', '=', 2)]")).toMatchObject({
       domain: [['c', '=', 2]],

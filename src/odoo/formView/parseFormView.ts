@@ -117,7 +117,7 @@ function visitContainer(element: Element, parent: Ancestry, traversal: Traversal
   } else if (element.name === 'label' && element.attribs.for) {
     for (const field of getElementsByTagName('field', element)) visitField(field, ancestry, traversal);
   } else {
-    visitText(normalizeText(element.attribs.string) ?? '', ancestry, traversal);
+    if (element.name === 'label') visitText(normalizeText(element.attribs.string) ?? '', ancestry, traversal);
     visitChildren(element, ancestry, traversal);
   }
 }

@@ -36,12 +36,8 @@ export function AnswerFile({ taskId, field, file }: AnswerFileProps): ReactEleme
       </Tile>
     );
   }
-  const label = field.type === 'file' ? file.fileName : field.label;
   return (
-    <Tile
-      accessibilityLabel={t('worksheet:fieldAction', { action: t('worksheet:file.open'), label })}
-      onPress={() => openFile(file)}
-    >
+    <Tile onPress={() => openFile(file)}>
       {field.type === 'file' ? (
         <>
           <Text>{file.fileName}</Text>
@@ -51,7 +47,7 @@ export function AnswerFile({ taskId, field, file }: AnswerFileProps): ReactEleme
         <TaskImage
           taskId={taskId}
           file={file}
-          accessibilityLabel={label}
+          accessibilityLabel={field.label}
           contentFit="contain"
           style={field.type === 'signature' ? styles.signature : styles.image}
         />
@@ -61,4 +57,8 @@ export function AnswerFile({ taskId, field, file }: AnswerFileProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ image: { height: 200 }, signature: { height: 120 } });
+const styles = StyleSheet.create({
+  image: { height: 200 },
+  // Odoo stores a signature as dark ink on a transparent background.
+  signature: { height: 120, backgroundColor: 'white' },
+});

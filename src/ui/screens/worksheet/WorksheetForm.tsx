@@ -1,25 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getWorksheetState } from '../../../database/worksheetState';
 import type { Task } from '../../../domain/task';
 import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/theme';
-import { UnlockButton } from '../signOff/UnlockButton';
 import { useUnsavedInputs } from './useUnsavedInputs';
+import { WorksheetActions } from './WorksheetActions';
 import { WorksheetContext } from './WorksheetContext';
 import { WorksheetItemView } from './WorksheetItemView';
-import { WorksheetProgress } from './WorksheetProgress';
 
 interface WorksheetFormProps {
   task: Task;
@@ -33,6 +29,7 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { unsavedFieldKeys, addUnsavedInput } = useUnsavedInputs();
   const [highlightsMissing, setHighlightsMissing] = useState(startsHighlighted);
@@ -45,7 +42,6 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
   // The query can be one keystroke behind, so signing reads the state again.
   const startSigning = useAction(({ database }) => getWorksheetState(database, taskId), {
     onSuccess(latestState) {
-      Keyboard.dismiss();
       const blockingItemId = findBlockingItemId(latestState, unsavedFieldKeys);
       if (blockingItemId === null) return navigation.navigate('SignOff', { taskId });
       haptics.playFeedback('warning');
@@ -59,36 +55,19 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
     setScrollTargetId(null);
   }
 
-  const actions = (
-    <Row wraps>
-      <WorksheetProgress state={state} />
-      <Button fillsRow variant="primary" icon="draw" label={t('worksheet:sign')} onPress={startSigning.run} />
-    </Row>
-  );
   return (
     <Screen
       title={t('worksheet:title')}
       subtitle={task.name}
       scrollViewRef={scrollViewRef}
-      actions={state.isLocked ? undefined : actions}
+      // Answers save themselves, so the space above the keyboard goes to the fields.
+      actions={!isKeyboardVisible && <WorksheetActions taskId={taskId} state={state} onSign={startSigning.run} />}
     >
       <WorksheetContext value={context}>
         <View style={styles.items}>
-          {state.isLocked && (
-            <Notice
-              tone="success"
-              icon="lock-outline"
-              title={t('worksheet:locked.title')}
-              message={t('worksheet:locked.message')}
-            >
-              <UnlockButton taskId={taskId} />
-            </Notice>
-          )}
           {state.items.map((item) => (
             <Fragment key={item.id}>
-              {item.id === scrollTargetId && (
-                <View testID="scrollAnchor" style={styles.anchor} onLayout={scrollToAnchor} />
-              )}
+              {item.id === scrollTargetId && <View style={styles.anchor} onLayout={scrollToAnchor} />}
               <WorksheetItemView
                 item={item}
                 highlightsMissing={highlightsMissing}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { TaskId } from '../../../domain/task';
+import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Readout } from '../../components/Readout';
+import { Row } from '../../components/Row';
+import { StatusLabel } from '../../components/StatusLabel';
+import { UnlockButton } from '../signOff/UnlockButton';
+
+/** A sheet with fewer questions fits on one screen, and shows no progress. */
+const MIN_QUESTION_COUNT = 5;
+
+/** With larger text the readout would take a line of its own, so only its bar is shown. */
+const MAX_READOUT_FONT_SCALE = 1.3;
+
+interface WorksheetActionsProps {
+  taskId: TaskId;
+  state: WorksheetState;
+  onSign: () => void;
+}
+
+export function WorksheetActions({ taskId, state, onSign }: WorksheetActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  if (state.isLocked) {
+    return (
+      <Row wraps isJustified>
+        <StatusLabel icon="lock-outline" color="success" label={t('worksheet:locked')} />
+        <UnlockButton taskId={taskId} />
+      </Row>
+    );
+  }
+
+  const { answeredCount, totalCount } = state.progress;
+  const signButton = <Button variant="primary" icon="draw" label={t('worksheet:sign')} onPress={onSign} />;
+  if (totalCount < MIN_QUESTION_COUNT) return signButton;
+
+  const progressBar = (
+    <ProgressBar
+      segmentCount={10}
+      fraction={answeredCount / totalCount}
+      label={t('worksheet:progress', state.progress)}
+    />
+  );
+  if (fontScale > MAX_READOUT_FONT_SCALE) {
+    return (
+      <>
+        {progressBar}
+        {signButton}
+      </>
+    );
+  }
+  return (
+    <Row>
+      <Readout isCompact value={`${answeredCount}/${totalCount}`} style={styles.readout}>
+        {progressBar}
+      </Readout>
+      <View style={styles.signButton}>{signButton}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { alignSelf: 'stretch', justifyContent: 'center', minWidth: 104 },
+  signButton: { flex: 1 },
+});
