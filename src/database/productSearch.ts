@@ -1,25 +1,24 @@
 import { once, sortBy, uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import { parseBarcode } from '../domain/barcode/parseBarcode';
 import { normalizeSearchText } from '../domain/normalizeSearchText';
 import type { Product } from '../domain/product';
-import type { Database } from './Database';
+import type { Database, Tables } from './Database';
 
 export const MAX_SEARCH_RESULT_COUNT = 50;
 const MAX_SEARCH_TEXT_LENGTH = 200;
+const GTIN_LENGTHS = [8, 12, 13, 14];
 
-const PRODUCT_COLUMNS = ['id', 'name', 'barcode', 'internalReference'] as const;
+// Building this query takes longer than running it, so it is compiled once and given a new parameter.
+const compileBarcodeQuery = once((database: Database) => selectProducts(database).where('barcode', '=', '').compile());
 
-// Building this query takes longer than running it, so it is compiled once and given new parameters.
-const compileCodeQuery = once((database: Database) =>
-  database
+function selectProducts(database: Database): SelectQueryBuilder<Tables, 'product', Product> {
+  return database
     .selectFrom('product')
-    .select(PRODUCT_COLUMNS)
-    .where(sql<boolean>`lower(ltrim(barcode, '0')) IN (lower(ltrim(?, '0')), ltrim(?, '0')) OR internalReference = ?`)
-    .limit(sql.lit(MAX_SEARCH_RESULT_COUNT))
-    .compile(),
-);
+    .select(['id', 'name', 'barcode', 'internalReference'])
+    .limit(sql.lit(MAX_SEARCH_RESULT_COUNT));
+}
 
 /**
  * Lists the products that a scanned or typed code identifies. A barcode takes precedence over an internal reference.
@@ -27,21 +26,25 @@ const compileCodeQuery = once((database: Database) =>
  */
 export async function listProductsByCode(database: Database, text: string): Promise<Product[]> {
   const code = text.trim();
-  const { gtin = null } = parseBarcode(code);
-  const { rows } = await database.executeQuery<Product>({
-    ...compileCodeQuery(database),
-    parameters: [code, gtin, code],
+  const { rows: exactMatches } = await database.executeQuery<Product>({
+    ...compileBarcodeQuery(database),
+    parameters: [code],
   });
+  if (exactMatches.length > 0) return exactMatches;
 
-  const predicates: ((product: Product) => boolean)[] = [
-    ({ barcode }) => barcode === code,
-    ({ barcode }) => barcode?.padStart(14, '0') === gtin,
-    ({ internalReference }) => internalReference === code,
-    ({ barcode, internalReference }) =>
-      [barcode?.toLowerCase(), internalReference?.toLowerCase()].includes(code.toLowerCase()),
-  ];
-  const predicate = predicates.find((isMatch) => rows.some(isMatch));
-  return predicate ? rows.filter(predicate) : [];
+  const equivalentMatches = await selectProducts(database)
+    .where('barcode', 'in', listEquivalentBarcodes(code))
+    .execute();
+  if (equivalentMatches.length > 0) return equivalentMatches;
+  return selectProducts(database).where('internalReference', '=', code).execute();
+}
+
+/** A catalogue can hold a GTIN with any number of its leading zeros, and another code in either letter case. */
+function listEquivalentBarcodes(code: string): string[] {
+  const { gtin } = parseBarcode(code);
+  if (!gtin) return [code.toUpperCase(), code.toLowerCase()];
+  const significantDigits = gtin.replace(/^0+/, '');
+  return GTIN_LENGTHS.map((length) => significantDigits.padStart(length, '0'));
 }
 
 /** Lists the products that `text` identifies as a code, then those that contain each of its words. */
@@ -49,7 +52,7 @@ export async function searchProducts(database: Database, text: string): Promise<
   const words = normalizeSearchText(text.slice(0, MAX_SEARCH_TEXT_LENGTH)).split(/\s+/).filter(Boolean);
   if (words.length === 0) return [];
 
-  let query = database.selectFrom('product').select(PRODUCT_COLUMNS).limit(MAX_SEARCH_RESULT_COUNT);
+  let query = selectProducts(database);
   for (const word of words) {
     const containsWord = sql`LIKE ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} ESCAPE '\\'`;
     query = query.where(

@@ -6,7 +6,6 @@ export const PRODUCT_TABLE_STATEMENTS = [
     barcode TEXT,
     internalReference TEXT COLLATE NOCASE
   )`,
-  // Without its leading zeros, a GTIN is the same text as UPC-A, EAN-13 and GTIN-14.
-  "CREATE INDEX productByBarcode ON product (lower(ltrim(barcode, '0')))",
+  'CREATE INDEX productByBarcode ON product (barcode)',
   'CREATE INDEX productByInternalReference ON product (internalReference)',
 ];
