@@ -1,4 +1,5 @@
 import { addWorksheetRow } from '../../src/actions/addWorksheetRow';
+import { markTaskDone } from '../../src/actions/markTaskDone';
 import { saveAnswer } from '../../src/actions/saveAnswer';
 import { storeTaskFile } from '../../src/actions/storeTaskFile';
 import { createInspectionContext } from '../support/createInspectionContext';
