@@ -32,8 +32,9 @@ function addAllocatedHours(_: Environment, values: Values, shift: StoredRecord |
   return { allocated_hours: hours, ...values };
 }
 
-/** Assumes the worst that the documentation leaves open: besides ending the shift now, it logs timesheets. */
+/** Ends the shift now, as documented. That it logs timesheets, and ignores a completed shift, is assumed. */
 function completeShift(environment: Environment, shift: StoredRecord): void {
+  if (shift.state === '4_completed') return;
   const end_datetime = environment.startDatetime;
   const start_datetime =
     shift.start_datetime && shift.start_datetime < end_datetime ? shift.start_datetime : end_datetime;

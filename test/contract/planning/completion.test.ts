@@ -3,6 +3,7 @@ import { markTaskDone } from '../../../src/actions/markTaskDone';
 import { retryOperation } from '../../../src/actions/retryOperation';
 import { startTimer } from '../../../src/actions/startTimer';
 import { listOperations } from '../../../src/database/outbox/operations';
+import { createResultResponse } from '../../support/createScriptedClient';
 import { createTestContext } from '../../support/createTestContext';
 import { setTimeZone } from '../../support/setTimeZone';
 
@@ -67,6 +68,18 @@ test('a timesheet line that the office entered earlier is left unchanged', async
   await runSync();
 
   expect(office.getRecord('account.analytic.line', lineId)).toMatchObject({ unit_amount: 0.25 });
+});
+
+test('a server whose timesheet lines have no link to a shift gets the real working times too', async () => {
+  const { getShift, network, runSync } = await performShift();
+  network.intercept(
+    ({ model, rpcMethod }) => model === 'account.analytic.line' && rpcMethod === 'fields_get',
+    async () => createResultResponse({}),
+  );
+
+  await runSync();
+
+  expect(getShift()).toMatchObject(WORKED_TIMES);
 });
 
 test('a shift whose times the technician may not write is not completed', async () => {
