@@ -8,6 +8,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
   /** Shown inside the box, after the text, such as an `IconButton`. */
   trailing?: ReactNode;
+  /** For a `multiline` field that is the main content of its screen. */
+  isTall?: boolean;
 }
 
 export function TextField({
@@ -17,6 +19,7 @@ export function TextField({
   isRequired,
   isDisabled,
   trailing,
+  isTall,
   onFocus,
   onBlur,
   ...inputProps
@@ -43,7 +46,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.link}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, isTall && styles.tall]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -70,4 +73,5 @@ const useStyles = createStyleHook((colors) => ({
     fontSize: TEXT_STYLES.body.fontSize,
   },
   multiline: { minHeight: 2 * SIZES.primaryTarget, paddingTop: SPACING.md, textAlignVertical: 'top' },
+  tall: { minHeight: 5 * SIZES.primaryTarget },
 }));

@@ -49,6 +49,7 @@ export function DescriptionScreen({ route, navigation }: ScreenProps<'Descriptio
         {(task) => (
           <TextField
             multiline
+            isTall
             label={t('outbox:field.description')}
             help={t('outbox:description.help')}
             error={isTooLong ? t('outbox:description.tooLong', { maxLength: MAX_DESCRIPTION_LENGTH }) : undefined}
