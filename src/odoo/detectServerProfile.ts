@@ -1,8 +1,8 @@
-import { mapValues, union } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { ProbedField, ServerProfile } from '../domain/account';
-import type { FieldDescriptions, ModelFields } from './AdapterDefinition';
+import type { AdapterDefinition, FieldDescriptions, ModelFields } from './AdapterDefinition';
 import { ADAPTER_DEFINITIONS } from './adapterDefinitions';
 import type { OdooClient } from './client/OdooClient';
 import { catchExceptions, MODEL_UNAVAILABLE_ERRORS } from './client/rpcErrors';
@@ -19,9 +19,13 @@ const probedFieldSchema = z.object({
 
 /** Probes the server's models and fields. Returns `null` when it has no Field Service module. */
 export async function detectServerProfile(client: OdooClient, userId: number): Promise<ServerProfile | null> {
-  const fieldDescriptions = await probeModelFields(client);
-  const modelFields = mapValues(fieldDescriptions, (descriptions) => Object.keys(descriptions));
-  const candidates = ADAPTER_DEFINITIONS.flatMap(({ taskModel, detectCapabilities, getAssignmentDomain }) => {
+  const [probes, sharedDescriptions] = await Promise.all([
+    Promise.all(ADAPTER_DEFINITIONS.map((definition) => probeAdapterModels(client, definition))),
+    probeModels(client, SHARED_PROBED_FIELDS),
+  ]);
+  const candidates = ADAPTER_DEFINITIONS.flatMap(({ taskModel, detectCapabilities, getAssignmentDomain }, index) => {
+    const fieldDescriptions = { ...sharedDescriptions, ...probes[index] };
+    const modelFields = mapValues(fieldDescriptions, (descriptions) => Object.keys(descriptions));
     const capabilities = detectCapabilities(modelFields, fieldDescriptions);
     if (!capabilities) return [];
     return {
@@ -43,13 +47,18 @@ export async function detectServerProfile(client: OdooClient, userId: number): P
   return candidates[0]?.profile ?? null;
 }
 
-async function probeModelFields(client: OdooClient): Promise<FieldDescriptions> {
-  const probedFields = { ...SHARED_PROBED_FIELDS };
-  for (const definition of ADAPTER_DEFINITIONS) {
-    for (const [model, fieldNames] of Object.entries(definition.probedFields)) {
-      probedFields[model] = union(probedFields[model] ?? [], fieldNames);
-    }
-  }
+/** Probes an adapter's other models only when its job model has any of the probed fields. */
+async function probeAdapterModels(
+  client: OdooClient,
+  { taskModel, probedFields }: AdapterDefinition,
+): Promise<FieldDescriptions> {
+  const { [taskModel]: taskFieldNames = [], ...otherFields } = probedFields;
+  const taskFields = await describeExistingFields(client, taskModel, taskFieldNames);
+  if (Object.keys(taskFields).length === 0) return {};
+  return { [taskModel]: taskFields, ...(await probeModels(client, otherFields)) };
+}
+
+async function probeModels(client: OdooClient, probedFields: ModelFields): Promise<FieldDescriptions> {
   const probes = Object.entries(probedFields).map(async ([model, fieldNames]) => {
     return [model, await describeExistingFields(client, model, fieldNames)] as const;
   });
