@@ -12,7 +12,11 @@ const stageSchema = z.object({
 });
 
 export async function listStages(client: OdooClient): Promise<Stage[]> {
-  const domain: Domain = [['project_ids', '!=', false]];
+  // A folded stage reads as done or cancelled to the office, without the checks and the billing of completion.
+  const domain: Domain = [
+    ['project_ids', '!=', false],
+    ['fold', '=', false],
+  ];
   const stages = await searchRecords(client, { model: 'project.task.type', domain }, stageSchema);
   // `project_ids` holds only the projects that the user can read, and an empty list would mean every project.
   return stages
