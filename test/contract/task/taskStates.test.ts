@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS } from '../../../src/domain/time';
-import { setUpGateway } from '../support/connectGateway';
+import { PNG_FILE, setUpGateway } from '../support/connectGateway';
 import { NOW } from '../support/createOffice';
 import { taskFixture } from './taskFixture';
 
@@ -31,15 +33,41 @@ test('a cancelled task reads as cancelled', async () => {
   expect(await gateway.readTasks([task.id])).toMatchObject([{ status: 'cancelled' }]);
 });
 
-test('a task of a project that the technician cannot read is listed', async () => {
-  const { gateway, office, recordId } = await setUpGateway(taskFixture);
-  const projectId = await office.createRecord('project.project', {
-    name: 'Private',
-    is_fsm: true,
-    privacy_visibility: 'followers',
+describe('in a project that is visible only to its followers', () => {
+  async function setUpPrivateTask() {
+    const { gateway, office, recordId } = await setUpGateway(taskFixture);
+    const project = { name: 'Private', is_fsm: true, privacy_visibility: 'followers' };
+    await office.updateRecord('project.task', recordId, {
+      project_id: await office.createRecord('project.project', project),
+    });
+    const { tasks } = await gateway.listTasks(WINDOW);
+    return { gateway, office, recordId, task: tasks[0] };
+  }
+
+  test('the assignee can log time', async () => {
+    const { gateway, office, recordId, task } = await setUpPrivateTask();
+    const values = { date: '2027-01-05', hours: 2, description: null, isTravel: false };
+
+    await gateway.timeEntries.createRecords([{ id: randomUUID(), task, values }]);
+
+    expect(await office.listTimesheets(recordId)).toMatchObject([{ unit_amount: 2 }]);
   });
 
-  await office.updateRecord('project.task', recordId, { project_id: projectId });
+  test('the assignee can attach a file', async () => {
+    const { gateway, office, recordId, task } = await setUpPrivateTask();
 
-  expect((await gateway.listTasks(WINDOW)).tasks).toMatchObject([{ projectId }]);
+    await gateway.attachments.createRecords([{ id: randomUUID(), task, values: { file: PNG_FILE, caption: null } }]);
+
+    expect(await office.listAttachments(recordId, 'image/png')).toHaveLength(1);
+  });
+});
+
+test('an archived task still takes a time entry', async () => {
+  const { gateway, office, recordId, task } = await setUpGateway(taskFixture);
+  await office.updateRecord('project.task', recordId, { active: false });
+  const values = { date: '2027-01-05', hours: 2, description: null, isTravel: false };
+
+  await gateway.timeEntries.createRecords([{ id: randomUUID(), task, values }]);
+
+  expect(await gateway.listTimeEntries([task.id])).toMatchObject([values]);
 });
