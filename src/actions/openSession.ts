@@ -5,7 +5,7 @@ import type { OdooClient } from '../odoo/client/OdooClient';
 import { AuthenticationRequiredError, RejectedError, RetryableError } from '../odoo/OdooError';
 import { authenticate } from '../odoo/session/authenticate';
 import type { SessionUser } from '../odoo/session/SessionUser';
-import { submitTotpCode } from '../odoo/session/submitTotpCode';
+import type { TotpResult } from '../odoo/session/openTotpForm';
 import type { AccountContext } from './AccountContext';
 import type { SignInResult } from './SignInResult';
 
@@ -22,12 +22,11 @@ export function openSession(
   credentials: Credentials,
   storeSession: (session: Session) => Promise<SignInResult>,
 ): Promise<SignInResult> {
-  const { serverUrl, databaseName } = credentials;
+  const { serverUrl } = credentials;
   const cookieStore = createMemoryCookieStore();
   const client = createOdooClient({ clock, fetch, serverUrl, cookieStore });
 
-  async function submitCode(code: string): Promise<SignInResult> {
-    const result = await submitTotpCode(client, { databaseName, code });
+  async function handleTotpResult(result: TotpResult): Promise<SignInResult> {
     if (result.status === 'authenticated') return storeSession({ user: result.user, client, cookieStore });
     return { status: 'refused', reason: result.status === 'expired' ? 'codeExpired' : 'invalidCode' };
   }
@@ -38,7 +37,10 @@ export function openSession(
       case 'authenticated':
         return storeSession({ user: result.user, client, cookieStore });
       case 'totpRequired':
-        return { status: 'totpRequired', submitCode: (code) => submitCode(code).catch(convertErrorToRefusal) };
+        return {
+          status: 'totpRequired',
+          submitCode: (code) => result.submitCode(code).then(handleTotpResult).catch(convertErrorToRefusal),
+        };
       case 'refused':
         return { status: 'refused', reason: 'server', message: result.message };
       default:

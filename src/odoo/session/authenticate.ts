@@ -4,6 +4,7 @@ import type { Credentials } from '../../domain/account';
 import type { OdooClient } from '../client/OdooClient';
 import { ACCESS_DENIED, ACCESS_ERROR, DATABASE_CONNECTION_ERROR } from '../client/rpcErrors';
 import { parseRpcResult, sendRpc } from '../client/sendRpc';
+import { openTotpForm, type SubmitTotpCode } from './openTotpForm';
 import { sessionUserSchema, type SessionUser } from './SessionUser';
 
 /** Odoo does not translate this message. Any other `AccessDenied` has another cause, such as the sign-in cooldown. */
@@ -11,8 +12,7 @@ const INVALID_CREDENTIALS_MESSAGE = 'Access Denied';
 
 export type AuthenticationResult =
   | { status: 'authenticated'; user: SessionUser }
-  /** Continue with `submitTotpCode` on the same cookie store. */
-  | { status: 'totpRequired' }
+  | { status: 'totpRequired'; submitCode: SubmitTotpCode }
   | { status: 'invalidCredentials' }
   | { status: 'unknownDatabase' }
   /** `message` is the server's own. */
@@ -33,6 +33,6 @@ export async function authenticate(
     return { status: 'unknownDatabase' };
   }
   const { uid } = parseRpcResult(response, z.object({ uid: z.number().nullable() }));
-  if (uid === null) return { status: 'totpRequired' };
+  if (uid === null) return { status: 'totpRequired', submitCode: await openTotpForm(client, databaseName) };
   return { status: 'authenticated', user: parseRpcResult(response, sessionUserSchema) };
 }

@@ -2,8 +2,7 @@ import { createFakeOdooServer, type FakeOdooOptions } from '../../../dev/odoo-se
 import type { Credentials } from '../../../src/domain/account';
 import type { Fetch } from '../../../src/platform/Fetch';
 
-function getVariable(name: string) {
-  const value = process.env[name];
+function requireVariable(name: string, value: string | undefined) {
   if (!value) throw new Error(`environment variable ${name} is required with ODOO_URL`);
   return value;
 }
@@ -18,9 +17,9 @@ export function connectServer(fakeOptions: Partial<FakeOdooOptions>): { fetch: F
     fetch,
     credentials: {
       serverUrl: new URL(process.env.ODOO_URL).origin,
-      databaseName: getVariable('ODOO_DATABASE'),
-      login: getVariable('ODOO_ADMIN_LOGIN'),
-      password: getVariable('ODOO_ADMIN_PASSWORD'),
+      databaseName: requireVariable('ODOO_DATABASE', process.env.ODOO_DATABASE),
+      login: requireVariable('ODOO_ADMIN_LOGIN', process.env.ODOO_ADMIN_LOGIN),
+      password: requireVariable('ODOO_ADMIN_PASSWORD', process.env.ODOO_ADMIN_PASSWORD),
     },
   };
 }

@@ -5,10 +5,12 @@ import type { AdapterFixture } from './AdapterFixture';
 
 const ALL_FIXTURES = [taskFixture, ocaFixture, planningFixture];
 
-const { ODOO_URL, ODOO_ADAPTER = 'task' } = process.env;
+const ODOO_ADAPTER = process.env.ODOO_ADAPTER ?? 'task';
 
 /** Every adapter on the fake server, or the one that `ODOO_ADAPTER` names on a real server. */
-export const FIXTURES = ODOO_URL ? ALL_FIXTURES.filter((fixture) => fixture.name === ODOO_ADAPTER) : ALL_FIXTURES;
+export const FIXTURES = process.env.ODOO_URL
+  ? ALL_FIXTURES.filter((fixture) => fixture.name === ODOO_ADAPTER)
+  : ALL_FIXTURES;
 
 if (FIXTURES.length === 0) throw new RangeError(`ODOO_ADAPTER ${ODOO_ADAPTER} has no fixture`);
 

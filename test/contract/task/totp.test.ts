@@ -3,7 +3,6 @@ import { signIn } from '../../../src/actions/signIn';
 import { HOUR_MS } from '../../../src/domain/time';
 import { authenticate } from '../../../src/odoo/session/authenticate';
 import { destroySession } from '../../../src/odoo/session/destroySession';
-import { submitTotpCode } from '../../../src/odoo/session/submitTotpCode';
 import { createTestPhone } from '../../support/createTestPhone';
 import { createClient } from '../support/connectGateway';
 import { createOffice, NOW } from '../support/createOffice';
@@ -15,9 +14,15 @@ async function setUpTotpUser() {
   const office = await createOffice(taskFixture, { isMultiDatabase: true });
   const { userId, credentials } = office.technician;
   await office.updateRecord('res.users', userId, { totp_secret: SECRET });
-  const client = createClient(office);
-  const submitCode = (code: string) => submitTotpCode(client, { databaseName: credentials.databaseName, code });
-  return { office, client, userId, credentials, submitCode, validCode: computeTotpCode(SECRET, Date.now()) };
+  return { office, userId, credentials, validCode: computeTotpCode(SECRET, Date.now()) };
+}
+
+async function submitPassword() {
+  const setup = await setUpTotpUser();
+  const client = createClient(setup.office);
+  const result = await authenticate(client, setup.credentials);
+  if (result.status !== 'totpRequired') throw new Error(`authenticate returned status ${result.status}`);
+  return { ...setup, client, submitCode: result.submitCode };
 }
 
 test('a two-factor user signs in and syncs', async () => {
@@ -31,23 +36,20 @@ test('a two-factor user signs in and syncs', async () => {
 });
 
 test('a wrong code can be followed by the right one', async () => {
-  const { client, userId, credentials, submitCode, validCode } = await setUpTotpUser();
-  await authenticate(client, credentials);
+  const { userId, submitCode, validCode } = await submitPassword();
 
   expect(await submitCode(computeTotpCode(SECRET, NOW - HOUR_MS))).toEqual({ status: 'invalidCode' });
   expect(await submitCode(validCode)).toMatchObject({ status: 'authenticated', user: { userId } });
 });
 
 test('a code typed with a space is accepted', async () => {
-  const { client, credentials, submitCode, validCode } = await setUpTotpUser();
-  await authenticate(client, credentials);
+  const { submitCode, validCode } = await submitPassword();
 
   expect(await submitCode(`${validCode.slice(0, 3)} ${validCode.slice(3)}`)).toMatchObject({ status: 'authenticated' });
 });
 
 test('a code after the session has ended asks for the password again', async () => {
-  const { client, credentials, submitCode, validCode } = await setUpTotpUser();
-  await authenticate(client, credentials);
+  const { client, submitCode, validCode } = await submitPassword();
   await submitCode(validCode);
 
   await destroySession(client);

@@ -14,27 +14,26 @@ export type TotpResult =
   /** The server no longer holds the password check, so `authenticate` has to be repeated. */
   | { status: 'expired' };
 
-/** Completes a sign-in for which `authenticate` returned `totpRequired`. Odoo offers this step only as an HTML form. */
-export async function submitTotpCode(
-  client: OdooClient,
-  { databaseName, code }: { databaseName: string; code: string },
-): Promise<TotpResult> {
+/** A wrong code can be followed by another call. */
+export type SubmitTotpCode = (code: string) => Promise<TotpResult>;
+
+/**
+ * Starts the second step of a sign-in, which Odoo offers only as an HTML form. For a user who gets the code by e-mail,
+ * each request for that form sends one.
+ */
+export async function openTotpForm(client: OdooClient, databaseName: string): Promise<SubmitTotpCode> {
   // This binds the session to its database, without which a multi-database server does not serve the form.
   await retryRead(() => client.fetchText({ path: `/web/login?db=${encodeURIComponent(databaseName)}` }));
-
-  // The form redirects when the session has expired, or when an earlier code was accepted.
   const form = await retryRead(() => client.fetchText({ path: TOTP_PATH }));
-  if (form.status !== 200) return readSessionState(client);
+  const csrfToken = getCsrfToken(form.body);
 
-  const text = new URLSearchParams({
-    csrf_token: getCsrfToken(form.body),
-    totp_token: code.replace(/\s/g, ''),
-  }).toString();
-  const response = await client.fetchText({
-    path: TOTP_PATH,
-    body: { contentType: 'application/x-www-form-urlencoded', text },
-  });
-  return response.status === 200 ? { status: 'invalidCode' } : readSessionState(client);
+  return async (code) => {
+    const text = new URLSearchParams({ csrf_token: csrfToken, totp_token: code.replace(/\s/g, '') }).toString();
+    const body = { contentType: 'application/x-www-form-urlencoded', text };
+    const { status } = await client.fetchText({ path: TOTP_PATH, body });
+    // An accepted code and an expired session can both be a redirect.
+    return status === 200 ? { status: 'invalidCode' } : readSessionState(client);
+  };
 }
 
 function getCsrfToken(html: string): string {
