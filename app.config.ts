@@ -1,7 +1,16 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+/** expo-notifications adds the push entitlement, which local notifications do not need. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
 
 /** Adds a company's own settings, read from the environment, to app.json. docs/deployment.md lists them. */
-export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function createAppConfig({ config }: ConfigContext): ExpoConfig {
   const applicationId = process.env.APPLICATION_ID || 'com.example.fieldservice';
   const plugins: NonNullable<ExpoConfig['plugins']> = [
     ...(config.plugins ?? []),
@@ -16,11 +25,11 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
     ]);
   }
 
-  return {
-    ...config,
+  return removePushEntitlement({
+    ...(config as ExpoConfig),
     ios: { ...config.ios, bundleIdentifier: applicationId },
     android: { ...config.android, package: applicationId },
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
     plugins,
-  };
+  });
 }

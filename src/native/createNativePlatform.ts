@@ -1,5 +1,4 @@
 import { getLocales } from 'expo-localization';
-import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 
 import type { CrashReporter } from '../platform/CrashReporter';
@@ -12,6 +11,7 @@ import { clock } from './clock';
 import { createConnectivity } from './connectivity';
 import { crypto } from './crypto';
 import { externalApps } from './externalApps';
+import { fetch } from './fetch';
 import { filePicker } from './filePicker';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';

@@ -89,3 +89,7 @@ test("no iOS usage description is a library's default text", () => {
 test('iOS permits the background sync task', () => {
   expect(readOutputFile(INFO_PLIST)).toContain('com.expo.modules.backgroundtask.processing');
 });
+
+test('the iOS app has no entitlements', () => {
+  expect(findElements('ios/FieldService/FieldService.entitlements', 'key')).toHaveLength(0);
+});
