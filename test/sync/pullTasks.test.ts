@@ -77,6 +77,7 @@ test('a pull keeps an edit that was saved during its request, and stores the oth
   const { context, office, network, addTask, runSync } = await createTestContext();
   const { taskId, recordId } = await addTask({ description: '<p>Original</p>' });
   office.updateTask(recordId, { name: 'Renamed', description: '<p>Office</p>' });
+  network.loseRequests(({ model }) => model !== 'project.task');
   const heldRequest = network.holdRequest(({ model }) => model === 'project.task');
   const sync = runSync();
   const releaseRequest = await heldRequest;

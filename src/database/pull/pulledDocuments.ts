@@ -12,7 +12,11 @@ export async function replaceDocuments(
   taskIds: TaskId[],
   documents: TaskDocument[],
 ): Promise<void> {
-  const storedRows = await transaction.selectFrom('document').select(['id', 'file', 'downloadState']).execute();
+  const storedRows = await transaction
+    .selectFrom('document')
+    .select(['id', 'file', 'downloadState'])
+    .where('taskId', 'in', selectValues(taskIds))
+    .execute();
   const storedById = new Map(storedRows.map((row) => [row.id, row]));
   const rows = documents.map((pulled) => {
     const file = encodeJson(pulled.file);

@@ -18,8 +18,8 @@ export interface Pin {
 
 /** Of a tile 512 units wide, which spans one to two widths of the map. It is about the width of a pin. */
 const CLUSTER_RADIUS = 88;
-/** Beyond the closest zoom of a map, so that tasks at one address stay one pin instead of hiding each other. */
-const MAX_CLUSTER_ZOOM = 22;
+/** Sites within about 50 m stay one pin, which lists them. Every further level is another pass over all sites. */
+const MAX_CLUSTER_ZOOM = 17;
 
 export function isLocated(site: Site): site is LocatedSite {
   return site.coordinates !== null;

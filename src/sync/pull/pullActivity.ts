@@ -1,17 +1,25 @@
+import { chunk } from 'es-toolkit';
+
 import type { Database } from '../../database/Database';
 import { reapplyFieldEdits } from '../../database/outbox/reapplyFieldEdits';
 import { replaceDocuments } from '../../database/pull/pulledDocuments';
 import { replaceMessages } from '../../database/pull/pulledMessages';
 import { replaceTimeEntries } from '../../database/pull/pulledTimeEntries';
-import type { Task } from '../../domain/task';
+import type { Task, TaskId } from '../../domain/task';
 import { settleAll } from '../settleAll';
 import type { SyncRun } from '../SyncRun';
 import { ignoreRejection } from './ignoreRejection';
 
-/** Stores the documents, the messages and the technician's own time entries of `tasks`. */
-export async function pullActivity({ crypto, database, gateway }: SyncRun, tasks: Task[]): Promise<void> {
-  const taskIds = tasks.map(({ id }) => id);
+/** Bounds the size of a response and of its transaction. */
+const TASKS_PER_REQUEST = 200;
 
+/** Stores the documents, the messages and the technician's own time entries of `tasks`. */
+export async function pullActivity(run: SyncRun, tasks: Task[]): Promise<void> {
+  const taskIds = tasks.map(({ id }) => id);
+  await settleAll(chunk(taskIds, TASKS_PER_REQUEST).map((batch) => pullActivityBatch(run, batch)));
+}
+
+async function pullActivityBatch({ crypto, database, gateway }: SyncRun, taskIds: TaskId[]): Promise<void> {
   async function storeListing<Item>(
     listing: Promise<Item[]>,
     storeItems: (transaction: Database, items: Item[]) => Promise<void>,
