@@ -8,6 +8,7 @@ import { addCompressedPhoto } from './addPhoto';
 import { addTimeEntry } from './addTimeEntry';
 import { editTaskDescription } from './editTaskDescription';
 import { exportTasks } from './exportTasks';
+import { startTimer } from './startTimer';
 import { storeTaskFile } from './storeTaskFile';
 
 async function createExportContext() {
@@ -58,6 +59,14 @@ test('each time entry says whether Odoo has it', async () => {
     ['Work, 7 Jan 2027', 'Not confirmed: check Odoo before entering it', '2:00 h'],
     ['Work, 7 Jan 2027', 'Not in Odoo', '3:00 h'],
   ]);
+});
+
+test('a running timer is exported with its elapsed time', async () => {
+  const { clock, context, taskId, readExport } = await createExportContext();
+  await startTimer(context, taskId);
+  await clock.advanceMinutes(45);
+
+  expect((await readExport()).rows).toContainEqual([expect.any(String), 'Timer still running\nNot in Odoo', '0:45 h']);
 });
 
 test('a part whose note was rejected is not reported as being in Odoo', async () => {

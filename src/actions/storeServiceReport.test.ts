@@ -29,9 +29,9 @@ test('the report lists hours, parts and answers in the language of the phone', a
 
   expect((await signAndReadReport()).rows).toEqual([
     ['Techniker', expect.any(String)],
-    ['Arbeit, 07.01.2027', '1:30 h'],
-    ['Fahrt, 07.01.2027', '0:15 h'],
-    ['Gesamt', '1:45 h'],
+    ['Arbeit, 7. Jan. 2027', '1:30 Std.'],
+    ['Fahrt, 7. Jan. 2027', '0:15 Std.'],
+    ['Gesamt', '1:45 Std.'],
     ['PV-100', '× 1'],
     ['Pressure', '1,5'],
   ]);

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 
 import { createFormatter } from '../createFormatter';
 import { formatFieldValue } from '../formatFieldValue';
-import type { OutboxOperation } from '../outbox';
 import { isPhoto } from '../photo';
 import { parseTaskId } from '../task';
 import type { Timestamp } from '../time';
@@ -83,14 +82,18 @@ function listFileLines(work: ExportedWork, { locale, translate }: Localization):
 }
 
 /** Says whether Odoo has the line's record, so that the office does not enter hours or parts twice. */
-function addSyncDetail(line: SummaryLine, { operations }: ExportedWork, { translate }: Localization): SummaryLine {
-  const { entityIds } = line;
-  if (!entityIds) return line;
-  const deliveryState = getDeliveryState(operations.find(({ entityId }) => entityIds.includes(entityId)));
-  return { ...line, detail: compact([line.detail, translate(`export:delivery.${deliveryState}`)]).join('\n') };
+function addSyncDetail(line: SummaryLine, work: ExportedWork, { translate }: Localization): SummaryLine {
+  if (!line.entityIds) return line;
+  const deliveryText = translate(`export:delivery.${getDeliveryState(line.entityIds, work)}`);
+  return { ...line, detail: compact([line.detail, deliveryText]).join('\n') };
 }
 
-function getDeliveryState(operation: OutboxOperation | undefined): 'synced' | 'changed' | 'unconfirmed' | 'unsent' {
+function getDeliveryState(
+  entityIds: string[],
+  { operations, timeEntries }: ExportedWork,
+): 'synced' | 'changed' | 'unconfirmed' | 'unsent' {
+  if (timeEntries.some(({ id, isRunning }) => isRunning && entityIds.includes(id))) return 'unsent';
+  const operation = operations.find(({ entityId }) => entityIds.includes(entityId));
   if (!operation) return 'synced';
   if (operation.operationType === 'update') return 'changed';
   return operation.attemptCount > 0 ? 'unconfirmed' : 'unsent';

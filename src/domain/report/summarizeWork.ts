@@ -38,7 +38,7 @@ function summarizeTime(entries: TimeEntry[], time: Timestamp, { locale, translat
   const countedEntries = entries.map((entry) => ({ ...entry, hours: getHoursUntil(entry, time) }));
 
   const lines = countedEntries.map(({ id, date, hours, description, isTravel, isRunning }) => ({
-    entityIds: isRunning ? undefined : [id],
+    entityIds: [id],
     label: translate(isTravel ? 'signing:summary.travel' : 'signing:summary.work', {
       date: formatter.formatDate(date),
     }),
