@@ -7,9 +7,9 @@ export async function addTimeEntry(
   { database, crypto }: ActionContext,
   taskId: TaskId,
   values: TimeEntryValues,
-): Promise<'saved' | 'invalidHours'> {
-  if (!areHoursValid(values.hours)) return 'invalidHours';
+): Promise<{ outcome: 'saved' | 'invalidHours' }> {
+  if (!areHoursValid(values.hours)) return { outcome: 'invalidHours' };
   const entry = { ...values, id: crypto.createUuid(), taskId, startedAt: null, isRunning: false };
   await database.transaction().execute((transaction) => insertTimeEntry(transaction, entry));
-  return 'saved';
+  return { outcome: 'saved' };
 }

@@ -9,10 +9,10 @@ export async function correctTimeEntry(
   { database }: ActionContext,
   entry: TimeEntry,
   changes: Partial<TimeEntryValues>,
-): Promise<'saved' | 'invalidHours'> {
+): Promise<{ outcome: 'saved' | 'invalidHours' }> {
   if (entry.isRunning) throw new RangeError(`time entry ${entry.id} is running and cannot be corrected`);
   const values = { ...entry, ...changes };
-  if (!areHoursValid(values.hours)) return 'invalidHours';
+  if (!areHoursValid(values.hours)) return { outcome: 'invalidHours' };
 
   await database.transaction().execute(async (transaction) => {
     for (const key of ['date', 'hours', 'description', 'isTravel'] as const) {
@@ -20,5 +20,5 @@ export async function correctTimeEntry(
       await editRecord(transaction, getTimeEntryReference(entry), change);
     }
   });
-  return 'saved';
+  return { outcome: 'saved' };
 }

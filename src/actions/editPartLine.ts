@@ -2,16 +2,16 @@ import { changePartLine, getPartLine } from '../database/partLines';
 import { isQuantityValid, roundQuantity, type PartLine, type PartLineValues } from '../domain/partLine';
 import type { ActionContext } from './ActionContext';
 
-type EditPartLineResult = 'saved' | 'invalidQuantity';
+type EditPartLineResult = { outcome: 'saved' | 'invalidQuantity' };
 
 export async function editPartLine(
   { database }: ActionContext,
   { id }: Pick<PartLine, 'id'>,
   changes: Partial<PartLineValues>,
 ): Promise<EditPartLineResult> {
-  if (changes.quantity !== undefined && !isQuantityValid(changes.quantity)) return 'invalidQuantity';
+  if (changes.quantity !== undefined && !isQuantityValid(changes.quantity)) return { outcome: 'invalidQuantity' };
   await database.transaction().execute((transaction) => changePartLine(transaction, id, changes));
-  return 'saved';
+  return { outcome: 'saved' };
 }
 
 /** Adds `increment` to the stored quantity, so that quick taps all count before the screen shows the first. */
@@ -22,8 +22,8 @@ export async function incrementQuantity(
 ): Promise<EditPartLineResult> {
   return database.transaction().execute(async (transaction) => {
     const quantity = roundQuantity((await getPartLine(transaction, id)).quantity + increment);
-    if (!isQuantityValid(quantity)) return 'invalidQuantity';
+    if (!isQuantityValid(quantity)) return { outcome: 'invalidQuantity' };
     await changePartLine(transaction, id, { quantity });
-    return 'saved';
+    return { outcome: 'saved' };
   });
 }

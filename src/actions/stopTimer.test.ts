@@ -103,7 +103,7 @@ test('the real end decides the hours', async () => {
 test('a real end before the start is refused', async () => {
   const { context, startedAt } = await createRunningTimer();
 
-  expect(await stopTimerAt(context, startedAt - HOUR_MS)).toBe('invalidHours');
+  expect(await stopTimerAt(context, startedAt - HOUR_MS)).toEqual({ outcome: 'invalidHours' });
 });
 
 test('a discarded timer no longer runs', async () => {

@@ -49,13 +49,13 @@ export async function stopRunningTimer(transaction: Database, clock: Clock, task
 export async function stopTimerAt(
   { database }: ActionContext,
   endedAt: Timestamp,
-): Promise<'saved' | 'notRunning' | 'invalidHours'> {
+): Promise<{ outcome: 'saved' | 'notRunning' | 'invalidHours' }> {
   return database.transaction().execute(async (transaction) => {
     const timer = await findRunningTimer(transaction);
-    if (!timer) return 'notRunning';
+    if (!timer) return { outcome: 'notRunning' };
     const hours = convertToHours(endedAt - timer.startedAt);
-    if (!areHoursValid(hours)) return 'invalidHours';
+    if (!areHoursValid(hours)) return { outcome: 'invalidHours' };
     await finishTimer(transaction, timer, hours);
-    return 'saved';
+    return { outcome: 'saved' };
   });
 }

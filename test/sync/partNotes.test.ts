@@ -76,5 +76,5 @@ test('discarding a change restores what the office has', async () => {
 test.each([0, -1, 0.001, 100_000, NaN])('a quantity of %d is refused', async (quantity) => {
   const { context, scanLine } = await createPartsContext();
 
-  expect(await editPartLine(context, await scanLine(), { quantity })).toBe('invalidQuantity');
+  expect(await editPartLine(context, await scanLine(), { quantity })).toEqual({ outcome: 'invalidQuantity' });
 });

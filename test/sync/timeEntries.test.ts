@@ -26,7 +26,7 @@ test('an entry added by hand becomes a timesheet', async () => {
 test.each([0, -1, 24.01, NaN])('an entry of %d hours is refused', async (hours) => {
   const { context, taskId } = await createSyncedEntry();
 
-  expect(await addTimeEntry(context, taskId, { ...VALUES, hours })).toBe('invalidHours');
+  expect(await addTimeEntry(context, taskId, { ...VALUES, hours })).toEqual({ outcome: 'invalidHours' });
 });
 
 test('a correction updates the same timesheet', async () => {

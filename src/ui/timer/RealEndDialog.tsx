@@ -31,7 +31,7 @@ export function RealEndDialog({ request: { reason, timer }, onSaved, onCancel }:
   const [durationText, setDurationText] = useState(EMPTY_DURATION_TEXT);
   const [wasRefused, setWasRefused] = useState(false);
   const stop = useAction(stopTimerAt, {
-    onSuccess: (result) => (result === 'invalidHours' ? setWasRefused(true) : onSaved()),
+    onSuccess: ({ outcome }) => (outcome === 'invalidHours' ? setWasRefused(true) : onSaved()),
   });
   const discard = useAction(deleteTimeEntry, { onSuccess: onSaved });
 

@@ -34,13 +34,13 @@ export function PartLineDialog({ line, onClose }: { line: PartLine; onClose: () 
   const kind = useWatch({ control, name: 'kind' });
 
   const save = useAction(async (services, form: PartLineForm) => {
-    const result = await editPartLine(services, line, {
+    const { outcome } = await editPartLine(services, line, {
       kind: form.kind,
       quantity: form.kind === 'equipment' ? 1 : (parseDecimal(form.quantity, locale) ?? 0),
       lot: form.lot.trim() || null,
       serial: form.serial.trim() || null,
     });
-    if (result === 'saved') onClose();
+    if (outcome === 'saved') onClose();
     else setError('quantity', { message: t('parts:form.invalidQuantity', { maxQuantity: MAX_QUANTITY }) });
   });
 

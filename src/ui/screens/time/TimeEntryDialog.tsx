@@ -63,8 +63,10 @@ export function TimeEntryDialog({ taskId, entry, onClose }: TimeEntryDialogProps
   const remove = useAction(deleteTimeEntry, { onSuccess: onClose });
   const save = useAction(async (services, form: TimeEntryForm) => {
     const values = parseForm(form, entry, locale);
-    const result = await (entry ? correctTimeEntry(services, entry, values) : addTimeEntry(services, taskId, values));
-    if (result === 'saved') onClose();
+    const { outcome } = await (entry
+      ? correctTimeEntry(services, entry, values)
+      : addTimeEntry(services, taskId, values));
+    if (outcome === 'saved') onClose();
     else setError('duration', { message: t('time:invalidDuration', { maxHours: MAX_ENTRY_HOURS }) });
   });
 
