@@ -99,6 +99,17 @@ test('the answers to a replaced template are exported', async () => {
   expect((await readExport()).rows).toContainEqual(['Pressure', '1.5']);
 });
 
+test('the export of a replaced template includes a field that was added after its first answer', async () => {
+  const { office, recordId, templateId, readExport, runSync, saveValue } = await createExportContext();
+  office.addTemplateField(templateId, { name: 'x_flue', label: 'Flue', type: 'char' });
+  await runSync();
+  await saveValue('x_flue', 'Clear');
+  office.updateTask(recordId, { templateId: office.createTemplate({ name: 'Repair', fields: [] }) });
+  await runSync();
+
+  expect((await readExport()).rows).toContainEqual(['Flue', 'Clear']);
+});
+
 test('an HTML file in an answer is embedded as a binary download', async () => {
   const { context, taskId, readExport, saveValue } = await createExportContext();
   const content = { bytes: Uint8Array.of(4, 5, 6), fileName: '"><b>log.html', mimeType: 'text/html' };

@@ -24,7 +24,9 @@ export async function exportTasks(context: ActionContext, taskIds: TaskId[]): Pr
   const exportedAt = clock.getTime();
   const reports = new Map<TaskId, TaskReport>();
   for (const taskId of taskIds) {
-    const work = await database.transaction().execute((transaction) => getExportedWork(transaction, taskId));
+    const work = await database
+      .transaction()
+      .execute((transaction) => getExportedWork(transaction, taskId, exportedAt));
     reports.set(taskId, createExportReport(work, exportedAt, context));
   }
   const files = [...reports.values()].flatMap(listReportFiles);

@@ -15,7 +15,7 @@ export type MarkTaskDoneResult =
 export async function markTaskDone({ clock, database }: ActionContext, taskId: TaskId): Promise<MarkTaskDoneResult> {
   return database.transaction().execute(async (transaction) => {
     if (!isTaskActionable(await getTask(transaction, taskId))) return { outcome: 'taskClosed' };
-    const [blocker] = listCompletionBlockers(await getWorksheetState(transaction, taskId));
+    const [blocker] = listCompletionBlockers(await getWorksheetState(transaction, taskId, clock.getTime()));
     if (blocker) return { outcome: blocker };
 
     const timerResult = await stopRunningTimer(transaction, clock, taskId);

@@ -49,10 +49,10 @@ export async function signWorksheet(context: ActionContext, request: SigningRequ
   const signerName = normalizeSignerName(request.signerName);
   if (signerName === null) return { outcome: 'signerNameMissing' };
 
-  const work = await database.transaction().execute((transaction) => getTaskWork(transaction, taskId));
+  const signedAt = clock.getTime();
+  const work = await database.transaction().execute((transaction) => getTaskWork(transaction, taskId, signedAt));
   const blocker = findSigningBlocker(work.worksheet);
   if (blocker) return { outcome: blocker };
-  const signedAt = clock.getTime();
   const summary = summarizeWork(work, reviewedSummary?.preparedAt ?? signedAt, context);
   if (reviewedSummary && !isEqual(summary, reviewedSummary)) return { outcome: 'summaryChanged' };
 

@@ -17,11 +17,11 @@ import type { ActionContext } from './ActionContext';
  * reached Odoo stays there, as the record of what was signed.
  */
 export async function unlockWorksheet(
-  { database, translate }: ActionContext,
+  { clock, database, translate }: ActionContext,
   taskId: TaskId,
 ): Promise<{ outcome: 'unlocked' | 'taskDone' }> {
   return database.transaction().execute(async (transaction) => {
-    const worksheet = await getWorksheetState(transaction, taskId);
+    const worksheet = await getWorksheetState(transaction, taskId, clock.getTime());
     if (!worksheet.isLocked) return { outcome: 'unlocked' };
     if (!(await withdrawCompletion(transaction, taskId))) return { outcome: 'taskDone' };
 

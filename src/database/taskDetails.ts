@@ -1,6 +1,7 @@
 import { isBitmapType } from '../domain/photo';
 import type { Task, TaskId } from '../domain/task';
 import type { TaskSummary } from '../domain/taskSummary';
+import type { Timestamp } from '../domain/time';
 import type { WorksheetState } from '../domain/worksheet/worksheetState';
 import type { Database } from './Database';
 import { listDocuments } from './documents';
@@ -24,14 +25,14 @@ export interface TaskDetails {
 }
 
 /** Returns `null` for a task that a sync has pruned. */
-export async function findTaskDetails(database: Database, taskId: TaskId): Promise<TaskDetails | null> {
+export async function findTaskDetails(database: Database, taskId: TaskId, now: Timestamp): Promise<TaskDetails | null> {
   const task = await findTask(database, taskId);
   const summary = await findTaskSummary(database, taskId);
   if (!task || !summary) return null;
   return {
     task,
     summary,
-    worksheet: await getWorksheetState(database, taskId),
+    worksheet: await getWorksheetState(database, taskId, now),
     operations: await listUnsyncedOperations(database, taskId),
     counts: await countTaskRecords(database, taskId),
   };

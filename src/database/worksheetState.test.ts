@@ -1,6 +1,7 @@
 import { addWorksheetTask } from '../../test/support/addWorksheetTask';
 import { createTestContext } from '../../test/support/createTestContext';
 import { signWorksheet } from '../actions/signWorksheet';
+import { DAY_MS } from '../domain/time';
 import { listVisibleAnswers } from '../domain/worksheet/worksheetState';
 
 const PRESSURE = { name: 'x_pressure', label: 'Pressure', type: 'float' };
@@ -63,6 +64,28 @@ describe('required fields', () => {
     const { listAnswers } = await createWorksheet({ ...LOCATION, attributes: { invisible: 'unknown_function()' } });
 
     expect(await listAnswers()).toMatchObject([{ isRequired: false, isReadonly: false }]);
+  });
+});
+
+describe('a condition on the current date', () => {
+  const SEASONAL_LOCATION = { ...LOCATION, attributes: { invisible: "today < '2027-01-15'" } };
+
+  test('follows the clock', async () => {
+    const { clock, listMissingKeys } = await createWorksheet(SEASONAL_LOCATION);
+    expect(await listMissingKeys()).toEqual([]);
+
+    clock.advanceTime(7 * DAY_MS);
+
+    expect(await listMissingKeys()).toEqual(['x_location']);
+  });
+
+  test('keeps its result once the worksheet is signed', async () => {
+    const { clock, listAnswers, signAsCustomer } = await createWorksheet(SEASONAL_LOCATION);
+    await signAsCustomer();
+
+    clock.advanceTime(7 * DAY_MS);
+
+    expect(await listAnswers()).toEqual([]);
   });
 });
 

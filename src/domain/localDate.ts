@@ -4,6 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, TimeRange, Timestamp } from './time';
 
+export function isLocalDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text);
+}
+
 /** Returns the date of `timestamp` in the phone's time zone. */
 export function getLocalDate(timestamp: Timestamp): LocalDate {
   return lightFormat(timestamp, 'yyyy-MM-dd');

@@ -17,7 +17,7 @@ export async function addWorksheetTask(
     taskId,
     recordId,
     templateId,
-    getState: () => getWorksheetState(context.database, taskId),
+    getState: () => getWorksheetState(context.database, taskId, context.clock.getTime()),
     saveValue: (fieldKey: string, value: FieldValue) => saveAnswer(context, { taskId, fieldKey, value }),
   };
 }

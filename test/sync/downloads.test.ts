@@ -90,7 +90,7 @@ test('an image answer of the office is downloaded', async () => {
 
   await runSync();
 
-  const { values } = await getWorksheetState(context.database, taskId);
+  const { values } = await getWorksheetState(context.database, taskId, context.clock.getTime());
   expect(await readTaskFile(context, taskId, values.x_plate)).toEqual([1, 2, 3]);
 });
 

@@ -143,6 +143,6 @@ test('D6: an answer that is saved during a 5,000-row pull persists when the pull
   releaseSecondPage();
 
   expect(await sync).toMatchObject({ interruption: { reason: 'offline' } });
-  expect((await getWorksheetState(context.database, taskId)).values.x_pressure).toBe(1.5);
+  expect((await getWorksheetState(context.database, taskId, context.clock.getTime())).values.x_pressure).toBe(1.5);
   expect(await listOperations(context.database)).toMatchObject([{ entityType: 'worksheet' }]);
 });

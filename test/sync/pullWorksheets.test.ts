@@ -16,7 +16,8 @@ async function createContextWithWorksheet() {
   const testContext = await createTestContext();
   const templateId = testContext.office.createTemplate({ name: 'Boiler check', fields: FIELDS });
   const task = await testContext.addTask({ templateId });
-  const getState = () => getWorksheetState(testContext.context.database, task.taskId);
+  const getState = () =>
+    getWorksheetState(testContext.context.database, task.taskId, testContext.context.clock.getTime());
   return { ...testContext, ...task, templateId, getState };
 }
 
@@ -74,7 +75,9 @@ test('a broken template affects only its own tasks', async () => {
 
   const { taskId } = await addTask({ templateId: office.createTemplate({ name: 'Broken', fields: [], arch }) });
 
-  expect((await getWorksheetState(context.database, taskId)).template.loadError).toEqual(expect.any(String));
+  expect((await getWorksheetState(context.database, taskId, context.clock.getTime())).template.loadError).toEqual(
+    expect.any(String),
+  );
   expect((await getState()).values.x_remark).toBe('Key at reception');
 });
 

@@ -34,7 +34,7 @@ describe.each(['planning', 'oca'] as const)('after an upgrade to %s with work pe
   test('the first sync loads the tasks of the new model with their own worksheets', async () => {
     const { context, newTaskId } = await upgradeServer();
 
-    const { items } = await getWorksheetState(context.database, newTaskId);
+    const { items } = await getWorksheetState(context.database, newTaskId, context.clock.getTime());
 
     expect(items.find((item) => item.kind === 'answer')).toMatchObject({ field: { label: 'New result' }, value: null });
   });

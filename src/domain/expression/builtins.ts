@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { applyDateFormat } from './dates';
 import { hasItem } from './operators';
 import {
   EvaluationError,
@@ -8,10 +9,12 @@ import {
   requireList,
   requireNumber,
   requireString,
+  type PythonDict,
   type PythonValue,
 } from './pythonValue';
 
-export function callFunction(name: string, args: PythonValue[]): PythonValue {
+/** @param name The function's name, qualified by its module. */
+export function callFunction(name: string, args: PythonValue[], scope: PythonDict): PythonValue {
   const [argument = null] = args;
   switch (name) {
     case 'bool':
@@ -26,6 +29,13 @@ export function callFunction(name: string, args: PythonValue[]): PythonValue {
       return Math.min(...args.map(requireNumber));
     case 'max':
       return Math.max(...args.map(requireNumber));
+    case 'context_today':
+    case 'datetime.date.today':
+      return getEntry(scope, 'today');
+    case 'datetime.datetime.now':
+      return getEntry(scope, 'now');
+    case 'time.strftime':
+      return callMethod(getEntry(scope, 'now'), 'strftime', args);
     default:
       throw new EvaluationError(`function ${name} is not supported`);
   }
@@ -43,6 +53,8 @@ export function callMethod(receiver: PythonValue, name: string, [first, second]:
       return requireString(receiver).toLowerCase();
     case 'upper':
       return requireString(receiver).toUpperCase();
+    case 'strftime':
+      return applyDateFormat(requireString(receiver), requireString(first));
     default:
       throw new EvaluationError(`method ${name} is not supported`);
   }

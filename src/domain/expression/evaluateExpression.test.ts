@@ -10,6 +10,8 @@ const scope = {
   no_tags: [],
   context: { lang: 'de' },
   parent: { id: 7 },
+  today: '2027-03-31',
+  now: '2027-03-30 23:05:00',
 };
 
 test.each([
@@ -36,6 +38,11 @@ test.each([
   ['true and not false', true],
   ['\n    count == 3\n  and not empty\n', true],
   ['empty and unknown', false],
+  ["context_today().strftime('%Y-%m-%d') == today", true],
+  ["(context_today() - relativedelta(years=1, months=1)).strftime('%Y-%m-%d')", '2026-02-28'],
+  ["(datetime.date.today() + datetime.timedelta(days=1)).strftime('%Y-%m-%d %H:%M:%S')", '2027-04-01 00:00:00'],
+  ["datetime.datetime.now().strftime('%H:%M')", '23:05'],
+  ["time.strftime('%Y-01-01')", '2027-01-01'],
 ])('%p is %p', (source, expected) => {
   expect(evaluateExpression(source, scope)).toEqual(expected);
 });
@@ -49,6 +56,10 @@ test.each([
   '[x for x in tags]',
   "__import__('os')",
   '1); (2',
+  "context_today().strftime('%A')",
+  'context_today() + relativedelta(day=1)',
+  'context_today() + relativedelta(years=10 ** 9)',
+  'datetime.datetime.now() + relativedelta(days=1)',
 ])('%p cannot be evaluated', (source) => {
   expect(evaluateExpression(source, scope)).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import type { ExprNode } from 'py-ast';
+import { unparse, type ExprNode } from 'py-ast';
 
 import { callFunction, callMethod } from './builtins';
 import { applyBinaryOperator, applyComparison } from './operators';
@@ -12,6 +12,9 @@ import {
   type PythonDict,
   type PythonValue,
 } from './pythonValue';
+
+const DELTA_FUNCTIONS = ['relativedelta', 'datetime.timedelta'];
+const MODULE_FUNCTION_PATTERN = /^(datetime|time)\.[\w.]+$/;
 
 /** Evaluates the Python expression `source` with the names of `scope`. Returns `undefined` when it cannot. */
 export function evaluateExpression(source: string, scope: PythonDict): PythonValue | undefined {
@@ -108,9 +111,13 @@ function evaluateComparison(node: SyntaxNode<'Compare'>, scope: PythonDict): boo
 }
 
 function evaluateCall({ func, args, keywords }: SyntaxNode<'Call'>, scope: PythonDict): PythonValue {
-  if (keywords.length > 0) throw new EvaluationError('keyword arguments are not supported');
+  const name = unparse(func);
+  if (DELTA_FUNCTIONS.includes(name) && args.length === 0) {
+    return Object.fromEntries(keywords.map(({ arg, value }) => [String(arg), evaluateNode(value, scope)]));
+  }
+  if (keywords.length > 0) throw new EvaluationError(`keyword arguments of ${name} are not supported`);
+
   const values = args.map((argument) => evaluateNode(argument, scope));
-  if (func.nodeType === 'Name') return callFunction(func.id, values);
-  if (func.nodeType === 'Attribute') return callMethod(evaluateNode(func.value, scope), func.attr, values);
-  throw new EvaluationError(`nodeType ${func.nodeType} is not callable`);
+  const isMethod = func.nodeType === 'Attribute' && !MODULE_FUNCTION_PATTERN.test(name);
+  return isMethod ? callMethod(evaluateNode(func.value, scope), func.attr, values) : callFunction(name, values, scope);
 }

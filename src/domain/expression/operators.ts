@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { addDateDelta } from './dates';
 import type { SyntaxNode } from './parseExpression';
 import { EvaluationError, isDict, isNumeric, requireList, requireNumber, type PythonValue } from './pythonValue';
 
@@ -34,6 +35,8 @@ export function applyComparison(operator: ComparisonOperator, left: PythonValue,
 export function applyBinaryOperator(operator: BinaryOperator, left: PythonValue, right: PythonValue): PythonValue {
   if (operator === 'Add' && typeof left === 'string' && typeof right === 'string') return left + right;
   if (operator === 'Add' && Array.isArray(left)) return [...left, ...requireList(right)];
+  if (operator === 'Add' && typeof left === 'string' && isDict(right)) return addDateDelta(left, right, 1);
+  if (operator === 'Sub' && typeof left === 'string' && isDict(right)) return addDateDelta(left, right, -1);
 
   const result = applyArithmetic(operator, requireNumber(left), requireNumber(right));
   if (!Number.isFinite(result)) throw new EvaluationError(`operator ${operator} gives ${result}`);

@@ -1,3 +1,4 @@
+import { serializeDateTime } from '../expression/dates';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { isTruthy, type PythonDict, type PythonValue } from '../expression/pythonValue';
 import type { FieldType, FieldValue, FieldValues } from '../field';
@@ -30,6 +31,6 @@ function convertToPython(type: FieldType, value: FieldValue): PythonValue {
   if (value === null) return NUMBER_TYPES.includes(type) ? 0 : false;
   if (Array.isArray(value)) return value.map((choice) => choice.id);
   if (typeof value === 'object') return 'checksum' in value ? value.checksum : value.id;
-  if (type === 'datetime') return new Date(Number(value)).toISOString().slice(0, 19).replace('T', ' ');
+  if (type === 'datetime') return serializeDateTime(Number(value));
   return value;
 }

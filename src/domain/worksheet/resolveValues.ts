@@ -1,4 +1,5 @@
 import type { FieldType, FieldValue, FieldValues } from '../field';
+import { isLocalDate } from '../localDate';
 import type { TemplateField } from './template';
 
 /**
@@ -26,5 +27,5 @@ function isValueOfType(value: FieldValue, type: FieldType): boolean {
   if (typeof value === 'number') {
     return ['integer', 'float', 'monetary', 'duration', 'datetime', 'selection'].includes(type);
   }
-  return type === 'date' ? /^\d{4}-\d\d-\d\d$/.test(value) : ['text', 'multiline', 'html', 'selection'].includes(type);
+  return type === 'date' ? isLocalDate(value) : ['text', 'multiline', 'html', 'selection'].includes(type);
 }

@@ -25,6 +25,8 @@ export interface TemplateField extends FieldDefinition {
   /** `false` for a related, computed or unsupported field, which is never sent. */
   isWritable: boolean;
   defaultValue: FieldValue;
+  /** Whether the server refuses to store a record without this answer. */
+  isRequiredByModel?: boolean;
   help?: string;
   placeholder?: string;
   widget?: Widget;

@@ -1,7 +1,9 @@
 import { uniqBy } from 'es-toolkit';
 
+import { createDateScope } from '../expression/dates';
 import type { FieldValues } from '../field';
 import type { StoredFile } from '../storedFile';
+import type { Timestamp } from '../time';
 import { createAnswerRecord, type Answer } from './evaluateField';
 import { evaluateSection, type SectionAnswer, type WorksheetItem } from './evaluateSection';
 import { findClosingSignatureField } from './findClosingSignatureField';
@@ -33,9 +35,11 @@ export interface WorksheetState extends WorksheetData {
   needsSignature: boolean;
 }
 
-export function evaluateWorksheet(data: WorksheetData): WorksheetState {
+export function evaluateWorksheet(data: WorksheetData, now: Timestamp): WorksheetState {
   const layout = data.template ?? { sections: [], constants: {} };
-  const record = createAnswerRecord(listTemplateFields(layout), data.values, data.rows, layout.constants ?? {});
+  // A signed worksheet keeps showing the fields that the customer saw.
+  const constants = { ...layout.constants, ...createDateScope(data.signature?.signedAt ?? now) };
+  const record = createAnswerRecord(listTemplateFields(layout), data.values, data.rows, constants);
   const evaluatedItems = layout.sections.flatMap((section, index) => evaluateSection(section, index, record));
   const isLocked = data.signature !== null;
 

@@ -25,7 +25,7 @@ async function setUpChecklist() {
     recordId,
     taskId,
     activityId,
-    getState: () => getWorksheetState(phone.context.database, taskId),
+    getState: () => getWorksheetState(phone.context.database, taskId, phone.context.clock.getTime()),
     answerActivity: (value: string | null) =>
       saveAnswer(phone.context, { taskId, fieldKey: `activity_${activityId}`, value }),
     readActivity: () => office.readRecord('fsm.activity', activityId, ['state', 'completed', 'completed_by']),

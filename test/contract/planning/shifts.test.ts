@@ -101,7 +101,7 @@ test('6: a property that the office adds appears after a sync', async () => {
   office.addTemplateField(templateId, { name: 'leak', label: 'Leak found', type: 'boolean' });
   await runSync();
 
-  const { template } = await getWorksheetState(context.database, taskId);
+  const { template } = await getWorksheetState(context.database, taskId, context.clock.getTime());
   expect(template?.sections[0].fields.at(-1)).toMatchObject({ label: 'Leak found', type: 'boolean' });
 });
 
@@ -133,6 +133,6 @@ test('another phone gets the image of a signature property', async () => {
 
   const { context } = await addPhone();
 
-  const { values } = await getWorksheetState(context.database, taskId);
+  const { values } = await getWorksheetState(context.database, taskId, context.clock.getTime());
   expect(await context.fileStore.readFile(getFilePath(taskId, values.approval as StoredFile))).toEqual(PNG_BYTES);
 });

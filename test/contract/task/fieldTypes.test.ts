@@ -67,7 +67,9 @@ async function setUpField(fieldKey: string) {
   /** Returns the value that another phone pulls. */
   async function pullAnswer() {
     await otherPhone.runSync();
-    return (await getWorksheetState(otherPhone.context.database, taskId)).values[fieldKey];
+    return (await getWorksheetState(otherPhone.context.database, taskId, otherPhone.context.clock.getTime())).values[
+      fieldKey
+    ];
   }
 
   const storeFile = () => storeTaskFile(context, taskId, { ...PNG_FILE, bytes: PNG_BYTES });

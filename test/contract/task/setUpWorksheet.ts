@@ -11,6 +11,6 @@ export async function setUpWorksheet(fields: Values[], viewBody: string) {
   const template = await createTemplate(office, fields, viewBody);
   const task = await office.createTask({ templateId: template.templateId });
   const phone = await connectPhone(office);
-  const getState = () => getWorksheetState(phone.context.database, task.taskId);
+  const getState = () => getWorksheetState(phone.context.database, task.taskId, phone.context.clock.getTime());
   return { office, template, getState, ...task, ...phone };
 }

@@ -59,7 +59,9 @@ test('a row makes the round trip with every column type', async () => {
   await runSync();
 
   const otherPhone = await connectPhone(office);
-  expect((await getWorksheetState(otherPhone.context.database, taskId)).rows).toMatchObject([{ values }]);
+  expect(
+    (await getWorksheetState(otherPhone.context.database, taskId, otherPhone.context.clock.getTime())).rows,
+  ).toMatchObject([{ values }]);
 });
 
 test('rows with different selections keep their order and their keys', async () => {

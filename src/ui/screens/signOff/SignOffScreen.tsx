@@ -19,7 +19,9 @@ export function SignOffScreen({ route }: ScreenProps<'SignOff'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
-  const query = useDatabaseQuery(['getTaskWork', taskId], (database) => getTaskWork(database, taskId));
+  const query = useDatabaseQuery(['getTaskWork', taskId], (database) =>
+    getTaskWork(database, taskId, services.clock.getTime()),
+  );
   const [reviewedSummary, setReviewedSummary] = useState<WorkSummary>();
   const work = query.data;
 

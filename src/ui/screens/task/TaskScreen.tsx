@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { useScheduleFormatter } from '../../task/useScheduleFormatter';
 import { ContactTile } from './ContactTile';
@@ -20,8 +21,11 @@ import { TaskTools } from './TaskTools';
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
   const { taskId } = route.params;
   const { t } = useTranslation();
+  const { clock } = useServices();
   const formatTaskSchedule = useScheduleFormatter();
-  const query = useDatabaseQuery(['findTaskDetails', taskId], (database) => findTaskDetails(database, taskId));
+  const query = useDatabaseQuery(['findTaskDetails', taskId], (database) =>
+    findTaskDetails(database, taskId, clock.getTime()),
+  );
   const summary = query.data?.summary;
 
   function renderDetails(details: TaskDetails | null): ReactElement {

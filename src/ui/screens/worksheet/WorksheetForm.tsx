@@ -40,7 +40,7 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
   const context = useMemo(() => ({ taskId, templateId, addUnsavedInput }), [taskId, templateId, addUnsavedInput]);
 
   // The query can be one keystroke behind, so signing reads the state again.
-  const startSigning = useAction(({ database }) => getWorksheetState(database, taskId), {
+  const startSigning = useAction(({ clock, database }) => getWorksheetState(database, taskId, clock.getTime()), {
     onSuccess(latestState) {
       const blockingItemId = findBlockingItemId(latestState, unsavedFieldKeys);
       if (blockingItemId === null) return navigation.navigate('SignOff', { taskId });

@@ -6,16 +6,18 @@ import { getWorksheetState } from '../../../database/worksheetState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissingWorksheet } from './MissingWorksheet';
 import { WorksheetForm } from './WorksheetForm';
 
 export function WorksheetScreen({ route }: ScreenProps<'Worksheet'>): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const { taskId, highlightMissing = false } = route.params;
   const query = useDatabaseQuery(['getTaskWithWorksheetState', taskId], async (database) => ({
     task: await getTask(database, taskId),
-    state: await getWorksheetState(database, taskId),
+    state: await getWorksheetState(database, taskId, clock.getTime()),
   }));
 
   const template = query.data?.state.template;
