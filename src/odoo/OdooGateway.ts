@@ -47,6 +47,9 @@ export interface Page<Item> {
   serverTime: Timestamp;
 }
 
+/** Supplies the answers without which the server creates no worksheet. It is called just before they are sent. */
+export type GetInitialAnswers = (fieldKeys: string[]) => Promise<FieldValues>;
+
 /** What differs between Odoo's job models. It throws `RangeError` for a `TaskId` of another model. */
 export interface FieldServiceAdapter {
   /** Lists, completely, the user's tasks that overlap `window`, and the open ones that are older or have no date. */
@@ -67,7 +70,11 @@ export interface FieldServiceAdapter {
   /** Lists the worksheets that exist on the server for these tasks. */
   listWorksheets(template: WorksheetTemplate, taskIds: TaskId[]): Promise<ServerWorksheet[]>;
   /** Reads every writable field of the task's worksheet, which it first creates, idempotently, if there is none. */
-  openWorksheet(taskId: TaskId, template: WorksheetTemplate): Promise<UpdatableRecord>;
+  openWorksheet(
+    taskId: TaskId,
+    template: WorksheetTemplate,
+    getInitialAnswers?: GetInitialAnswers,
+  ): Promise<UpdatableRecord>;
   /** The values are `TimeEntryValues`. */
   timeEntries: RecordCollection;
   /** Lists the user's own time entries. */

@@ -29,6 +29,7 @@ function addDescribedField(environment: Environment, row: StoredRecord): void {
   getDescribedModel(environment, row).fields[String(row.name)] = {
     ...pickBy({ required, readonly, help, relation, relation_field, related, domain }, Boolean),
     ...(ttype === 'selection' && { selection: [...optionMatches].map((match) => [match[2], match[4]]) }),
+    ...(Boolean(row.depends) && { depends: String(row.depends).split(',') }),
     type: ttype,
     string: field_description || row.name,
     isCascading: row.on_delete === 'cascade',
@@ -59,6 +60,7 @@ const CUSTOM_FIELD: ModelDefinition = {
   fields: {
     ...defineFields('char', ['name', 'field_description', 'ttype', 'help', 'selection', 'state', 'currency_field']),
     ...defineFields('char', ['relation', 'relation_field', 'relation_table', 'related', 'domain', 'on_delete']),
+    ...defineFields('char', ['compute', 'depends']),
     ...defineFields('boolean', ['required', 'readonly', 'store']),
     model_id: MODEL_FIELD,
     model: { type: 'char', string: 'Model Name', related: 'model_id.model' },

@@ -42,6 +42,7 @@ export interface FieldDescription {
   relation_field?: string;
   selection?: [key: string, label: string][];
   related?: string;
+  depends?: string[];
   domain?: string;
   digits?: [precision: number, scale: number];
   definition_record?: string;

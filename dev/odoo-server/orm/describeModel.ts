@@ -38,7 +38,14 @@ export function describeFormView(environment: Environment, model: Model): Values
   return {
     views: { form: { id: view?.id ?? false, model: model.name, arch } },
     models: Object.fromEntries(
-      [model, ...comodels].map((viewModel) => [viewModel.name, { fields: describeFields(viewModel, fieldNames) }]),
+      [model, ...comodels].map((viewModel) => [
+        viewModel.name,
+        {
+          fields: mapValues(pick(viewModel.fields, fieldNames), (field, name) =>
+            omit(describeField(field, name), ['depends']),
+          ),
+        },
+      ]),
     ),
   };
 }

@@ -81,7 +81,7 @@ export function findWidget({ type }: FieldDescription, widgetName = ''): Widget 
   return WIDGETS.get(`${type}:${widgetName}`);
 }
 
-/** Whether the server derives the value. A one2many field also has `depends` when it only has a domain. */
+/** Whether the server derives the value. A one2many or many2many field also has `depends` when it only has a domain. */
 export function isDerived({ type, readonly, related, store, depends = [] }: FieldDescription): boolean {
-  return Boolean(readonly || related) || store === false || (depends.length > 0 && type !== 'one2many');
+  return Boolean(readonly || related) || store === false || (depends.length > 0 && !type.endsWith('2many'));
 }

@@ -40,16 +40,17 @@ export function parseField(element: Element, inherited: Modifiers, context: View
     (typeAttributes.columns?.some((column) => column.isWritable) ?? true);
 
   const modifiers = parseModifiers(element, inherited, context.constants);
-  const isRequiredByModel = element.attribs.required === undefined && description.required === true;
+  const inheritsRequired = element.attribs.required === undefined && description.required === true;
   return {
     key,
     label: normalizeText(string) ?? normalizeText(description.string) ?? key,
     type,
-    required: isWritable && combineModifiers(modifiers.required, isRequiredByModel),
+    required: isWritable && combineModifiers(modifiers.required, inheritsRequired),
     invisible: combineModifiers(modifiers.invisible, widget === 'handle'),
     readonly: combineModifiers(modifiers.readonly, !isWritable, isStaticStatusBar(element)),
     isWritable,
     defaultValue: null,
+    isRequiredByModel: description.required,
     help: (help || description.help)?.trim(),
     placeholder: normalizeText(placeholder),
     widget: findWidget(description, widget),

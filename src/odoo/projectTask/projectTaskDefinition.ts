@@ -51,7 +51,7 @@ function createAdapter(context: GatewayContext): FieldServiceAdapter {
     listStages: () => listStages(context.client),
     readTemplates: (templateIds, storedTemplates) => readTemplates(context, templateIds, storedTemplates),
     listWorksheets: (template, taskIds) => listWorksheets(context, template, taskIds),
-    openWorksheet: (taskId, template) => openWorksheet(context, taskId, template),
+    openWorksheet: (taskId, template, getInitialAnswers) => openWorksheet(context, taskId, template, getInitialAnswers),
     timeEntries: createTimesheetCollection(context, 'task_id'),
     listTimeEntries: (taskIds) => listTimesheets(context, 'task_id', taskIds),
     listHistory: (commercialIds, since, page) => listHistory(context, readAnswers, { commercialIds, since }, page),

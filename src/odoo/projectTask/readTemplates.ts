@@ -1,7 +1,8 @@
-import { once } from 'es-toolkit';
+import { memoize, merge, once, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { WorksheetTemplate } from '../../domain/worksheet/template';
+import type { OdooClient } from '../client/OdooClient';
 import { readRoute } from '../client/sendRpc';
 import { parseFormView } from '../formView/parseFormView';
 import type { GatewayContext } from '../GatewayContext';
@@ -77,13 +78,27 @@ async function discoverTemplate(
 async function readLayout(context: GatewayContext, template: WorksheetTemplate): Promise<WorksheetTemplate> {
   const model = template.answerModel ?? '';
   const call = { model, method: 'get_views', kwargs: { views: [[false, 'form']] } };
-  const { views, models } = await callMethod(context.client, call, viewsSchema);
+  const isNewTemplate = template.version === '';
+  const getDependencies = memoize((modelName: string) => readDependencies(context.client, modelName));
+  const [{ views, models }] = await Promise.all([
+    callMethod(context.client, call, viewsSchema),
+    // A new template is certain to need them, so this saves the first sync a round trip.
+    isNewTemplate && getDependencies(model),
+  ]);
   const { arch } = views.form;
   const version = await context.crypto.computeSha1(new TextEncoder().encode(JSON.stringify([arch, models])));
   if (version === template.version) return template;
 
+  for (const [modelName, description] of Object.entries(models)) {
+    merge(description.fields, pick(await getDependencies(modelName), Object.keys(description.fields)));
+  }
   const layout = parseFormView({ arch, fields: models[model]?.fields ?? {}, models, userId: context.account.userId });
   return { ...template, version, ...(await addDefaultValues(context.client, model, layout)) };
+}
+
+/** `get_views` leaves out `depends`, the only sign of a computed field that is stored and not read-only. */
+function readDependencies(client: OdooClient, model: string): Promise<Record<string, unknown>> {
+  return callMethod(client, { model, method: 'fields_get', kwargs: { attributes: ['depends'] } }, z.looseObject({}));
 }
 
 /** Rethrows an error that does not concern the template itself. */

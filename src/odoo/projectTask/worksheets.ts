@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { mapKeys, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createTaskId, type TaskId } from '../../domain/task';
@@ -7,11 +7,11 @@ import { parseResponseValue } from '../client/parseResponseValue';
 import type { GatewayContext } from '../GatewayContext';
 import { getTaskRecordId, getTaskRecordIds } from '../getTaskRecordId';
 import { RejectedError } from '../OdooError';
-import type { ServerWorksheet } from '../OdooGateway';
+import type { GetInitialAnswers, ServerWorksheet } from '../OdooGateway';
 import { loadRecords } from '../orm/loadRecords';
 import { openMappedRecord } from '../orm/openMappedRecord';
-import { decodeRecords } from '../orm/recordCodec';
-import { createSpecification, rawRecordSchema, type RawRecord } from '../orm/RecordMapping';
+import { decodeRecords, encodeValues } from '../orm/recordCodec';
+import { createSpecification, isFileField, rawRecordSchema, type RawRecord } from '../orm/RecordMapping';
 import { searchNestedRecords, type Domain, type Specification } from '../orm/searchRecords';
 import { NAME_SPECIFICATION, namedRecord } from '../orm/valueSchemas';
 import type { ServerRecord } from '../ServerRecord';
@@ -55,6 +55,7 @@ export async function openWorksheet(
   context: GatewayContext,
   taskId: TaskId,
   template: WorksheetTemplate,
+  getInitialAnswers: GetInitialAnswers = async () => ({}),
 ): Promise<ServerRecord> {
   const { answerModel: model } = template;
   if (model === null) throw new RangeError(`template ${template.id} has no answerModel`);
@@ -64,9 +65,15 @@ export async function openWorksheet(
   const existingRecord = await openMappedRecord(context, taskId, mapping, domain);
   if (existingRecord) return existingRecord;
 
+  // Odoo does not enforce a required file, and a signature must not be sent before the answers are verified.
+  const requiredFields = mapping.fields.filter((field) => field.isRequiredByModel && !isFileField(field));
+  const initialAnswers = await getInitialAnswers(requiredFields.map((field) => field.key));
+  const initialValues = await encodeValues(context, taskId, requiredFields, initialAnswers);
+  const defaults = mapKeys(initialValues, (_, fieldName) => `default_${fieldName}`);
+
   // Every phone derives the same id, so two technicians create one record.
   const row = { id: `worksheet_${template.id}_${taskRecordId}`, cells: { [`${TASK_FIELD}/.id`]: taskRecordId } };
-  await loadRecords(context.client, model, [row]);
+  await loadRecords(context.client, model, [row], defaults);
   const createdRecord = await openMappedRecord(context, taskId, mapping, domain);
   if (!createdRecord) throw new RejectedError({ reason: 'notConfirmed' });
   return createdRecord;

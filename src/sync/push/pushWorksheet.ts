@@ -1,5 +1,9 @@
+import type { Database } from '../../database/Database';
+import { listFieldEdits, storeFieldEdit } from '../../database/outbox/fieldEdits';
 import { listWorksheetRows } from '../../database/worksheets';
-import type { OutboxOperation } from '../../domain/outbox';
+import type { FieldValues } from '../../domain/field';
+import { addAttemptedValue } from '../../domain/merge/attemptedValues';
+import type { EntityReference, OutboxOperation } from '../../domain/outbox';
 import type { TaskId } from '../../domain/task';
 import { listTemplateFields, type WorksheetTemplate } from '../../domain/worksheet/template';
 import { getWorksheetId, type Signature } from '../../domain/worksheet/worksheet';
@@ -15,7 +19,24 @@ export function assertTemplateIsLoaded({ loadError }: WorksheetTemplate): void {
 
 function openWorksheet(run: PushRun, taskId: TaskId, template: WorksheetTemplate): Promise<UpdatableRecord> {
   assertTemplateIsLoaded(template);
-  return run.gateway.openWorksheet(taskId, template);
+  const reference = { entityType: 'worksheet', entityId: getWorksheetId(taskId, template.id), taskId } as const;
+  return run.gateway.openWorksheet(taskId, template, (fieldKeys) =>
+    startAnswerAttempts(run.database, reference, fieldKeys),
+  );
+}
+
+/** Returns the unsent answers to `fieldKeys`, each stored as attempted in case the response to their create is lost. */
+async function startAnswerAttempts(
+  database: Database,
+  reference: EntityReference<'worksheet'>,
+  fieldKeys: string[],
+): Promise<FieldValues> {
+  if (fieldKeys.length === 0) return {};
+  return database.transaction().execute(async (transaction) => {
+    const edits = (await listFieldEdits(transaction, reference)).filter((edit) => fieldKeys.includes(edit.field.key));
+    for (const edit of edits) await storeFieldEdit(transaction, addAttemptedValue(edit));
+    return Object.fromEntries(edits.map((edit) => [edit.field.key, edit.localValue]));
+  });
 }
 
 export async function pushAnswers(

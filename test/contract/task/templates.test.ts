@@ -105,3 +105,20 @@ test("the choices are the active records in the field's domain", async () => {
 
   expect(await gateway.listChoices(await readField(), 10)).toEqual([{ id, name: 'Harbor Bakery' }]);
 });
+
+test('a stored computed field is not writable', async () => {
+  const compute = "for record in self: record['x_answer'] = len(record.x_comments or '')";
+  const { readField } = await setUpTemplate({ ttype: 'integer', depends: 'x_comments', compute });
+
+  expect(await readField()).toMatchObject({ isWritable: false });
+});
+
+test('a many2many field with a domain of its own is writable', async () => {
+  const { readField } = await setUpTemplate({
+    ttype: 'many2many',
+    relation: 'res.partner',
+    domain: "[('is_company', '=', True)]",
+  });
+
+  expect(await readField()).toMatchObject({ isWritable: true });
+});

@@ -73,3 +73,40 @@ test('the answer to a dropped field reaches the task as a note', async () => {
 
   expect(await office.listNotes(recordId)).toMatchObject([{ body: expect.stringContaining('Descaled') }]);
 });
+
+describe('with a field that the answer model itself requires', () => {
+  const setUpRequiredField = () =>
+    setUpWorksheet(
+      [
+        { name: 'x_result', ttype: 'char', required: true },
+        { name: 'x_pressure', ttype: 'float' },
+      ],
+      VIEW_BODY,
+    );
+
+  test('the worksheet is accepted once that field has an answer', async () => {
+    const { context, recordId, runSync, taskId, template } = await setUpRequiredField();
+    await saveAnswer(context, { taskId, fieldKey: 'x_pressure', value: 1.5 });
+    await runSync();
+    await saveAnswer(context, { taskId, fieldKey: 'x_result', value: 'Descaled' });
+
+    await runSync();
+
+    expect(await template.listAnswerRecords(recordId, ['x_result', 'x_pressure'])).toMatchObject([
+      { x_result: 'Descaled', x_pressure: 1.5 },
+    ]);
+  });
+
+  test('an edit after a create whose response was lost is sent without a conflict', async () => {
+    const { context, network, recordId, runSync, taskId, template } = await setUpRequiredField();
+    await saveAnswer(context, { taskId, fieldKey: 'x_result', value: 'Descaled' });
+    network.loseResponses(({ rpcMethod }) => rpcMethod === 'load');
+    await runSync();
+    network.reset();
+    await saveAnswer(context, { taskId, fieldKey: 'x_result', value: 'Replaced' });
+
+    await runSync();
+
+    expect(await template.listAnswerRecords(recordId, ['x_result'])).toMatchObject([{ x_result: 'Replaced' }]);
+  });
+});
