@@ -9,13 +9,13 @@ async function searchTaskNames({ database }, searchText) {
 
 async function createSearchContext() {
   const { context, office, addTask } = await createTestContext();
-  const customerId = office.createCustomer({ name: 'Müller', street: 'Hauptstraße 5', phone: '+49 30 555 0101' });
+  const customerId = office.createCustomer({ name: 'Müller', street: 'Hauptstraße 5', phone: '+49 30 555-0101' });
   await addTask({ name: 'Boiler service', customerId });
   await addTask({ name: 'Radiator repair' });
   return context;
 }
 
-test.each(['muller', ' MÜLLER ', 'hauptstrasse', 'muller boiler', '5550101'])(
+test.each(['muller', ' MÜLLER ', 'mueller', 'hauptstrasse', 'muller boiler', '5550101', '555-0101'])(
   'I4: %j finds the task at Müller',
   async (searchText) => {
     expect(await searchTaskNames(await createSearchContext(), searchText)).toEqual(['Boiler service']);

@@ -22,7 +22,7 @@ export async function searchTasks(database: Database, searchText: string, now: T
   const matchesSearch = createSearchMatcher(searchText);
   const taskIds = rows
     .filter(({ id, phone, ...texts }) =>
-      matchesSearch([...Object.values(texts), phone?.replace(/[^\d+]/g, '')].join(' ')),
+      matchesSearch([...Object.values(texts), phone, phone?.replace(/[^\d+]/g, '')].join(' ')),
     )
     .slice(0, MAX_TASK_RESULT_COUNT)
     .map((row) => row.id);
