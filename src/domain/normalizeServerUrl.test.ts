@@ -5,6 +5,9 @@ test.each([
   [' https://acme.odoo.com/odoo/ ', 'https://acme.odoo.com'],
   ['https://acme.odoo.com/web?db=acme#x', 'https://acme.odoo.com'],
   ['HTTPS://ACME.ODOO.COM:443', 'https://acme.odoo.com'],
+  ['acme.odoo.com. ', 'https://acme.odoo.com'],
+  ['<https://acme.odoo.com>', 'https://acme.odoo.com'],
+  ['\u200eacme.odoo.com', 'https://acme.odoo.com'],
   ['erp.example.com:8443/web/login', 'https://erp.example.com:8443'],
   ['erp.example.com/web/login?redirect=http://other.example', 'https://erp.example.com'],
 ])('I9: %j is reduced to its origin', (text, serverUrl) => {

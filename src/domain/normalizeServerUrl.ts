@@ -9,10 +9,12 @@ export type ServerUrlResult =
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\//i;
 const HOSTNAME_PATTERN = /^(([\p{L}\d_-]+\.)*[\p{L}\d_-]+\.?|\[[\da-f:]+\])$/u;
+/** What e-mail and chat apps put around a link: invisible format characters, quotes and angle brackets. */
+const PASTED_CHARACTER_PATTERN = /[\p{Cf}"“”<>]/gu;
 
 /** Reduces a typed host name, or a link copied from Odoo, to its https origin. */
 export function normalizeServerUrl(text: string): ServerUrlResult {
-  const address = text.trim();
+  const address = text.replace(PASTED_CHARACTER_PATTERN, '').trim().replace(/\.$/, '');
   const [, url] = attempt(() => new URL(SCHEME_PATTERN.test(address) ? address : `https://${address}`));
   if (url?.protocol === 'http:') return { status: 'insecure' };
   if (url?.protocol !== 'https:' || !HOSTNAME_PATTERN.test(url.hostname)) return { status: 'invalid' };

@@ -2,6 +2,7 @@ import { formatAnswerText, parseAnswerText } from './answerText';
 
 test.each([
   ['1:30', 1.5],
+  ['1:30 h', 1.5],
   [':45', 0.75],
   ['-0:30', -0.5],
   ['1h30', 1.5],

@@ -33,8 +33,9 @@ export function parseAnswerText(
   initialValue: FieldValue,
   locale: string,
 ): ParsedAnswer {
-  if (field.type === 'html')
+  if (field.type === 'html') {
     return { value: editHtmlText(typeof initialValue === 'string' ? initialValue : '', text) || null };
+  }
   if (text.trim() === '') return { value: null };
   if (field.type === 'text') return { value: text.trim() };
   if (field.type === 'multiline') return { value: text };
@@ -57,7 +58,7 @@ function parseNumber({ type, widget }: TypedField, text: string, locale: string)
 
 /** Reads `1:30`, `1h30`, `90 min` and `1.5` as 1.5 hours. */
 function parseHours(text: string, locale: string): number | null {
-  const clockMatch = /^(-?)(\d{0,6}) ?[:h] ?([0-5]?\d)? ?(min|m)?$/i.exec(text);
+  const clockMatch = /^(-?)(\d{0,6}) ?[:h] ?([0-5]?\d)? ?(min|m|h)?$/i.exec(text);
   if (clockMatch && /\d/.test(text)) {
     const [, sign, hours, minutes = '0'] = clockMatch;
     return (sign ? -1 : 1) * (Number(hours) + Number(minutes) / 60);
