@@ -29,6 +29,21 @@ test('another scan of a serial number adds nothing', async () => {
   expect(result).toMatchObject({ outcome: 'alreadyListed', line: { quantity: 1 } });
 });
 
+test('an unknown part number that has a valid check digit is kept as typed', async () => {
+  const { scanLine } = await createPartsContext();
+
+  expect(await scanLine('96385074')).toMatchObject({ freeTextReference: '96385074' });
+});
+
+test('an unknown code that is read as UPC-A and as EAN-13 gives one line', async () => {
+  const { scanLine, listLines } = await createPartsContext();
+  await scanLine('884912129741');
+
+  await scanLine('0884912129741');
+
+  expect(await listLines()).toMatchObject([{ quantity: 2 }]);
+});
+
 test('a reference of two products adds neither', async () => {
   const { context, taskId, office, runSync, listLines } = await createPartsContext();
   office.createProduct({ name: 'Pump', default_code: 'PV-100' });

@@ -25,6 +25,8 @@ export async function scanCode(context: ActionContext, taskId: TaskId, text: str
   const printableText = text.replace(/[\x00-\x1f\s]+/g, ' ').trim();
   if (!printableText || text.length > MAX_CODE_LENGTH) return { outcome: 'invalidCode' };
   const barcode = parseBarcode(text);
+  // A GS1 code is shortened to its GTIN. A number is never padded: a part number can pass as a GTIN by chance.
+  const freeTextReference = barcode.gtin && barcode.gtin.length < printableText.length ? barcode.gtin : printableText;
 
   return context.database.transaction().execute(async (transaction) => {
     const equipment = await findEquipment(transaction, taskId, barcode.serial ?? printableText);
@@ -32,7 +34,7 @@ export async function scanCode(context: ActionContext, taskId: TaskId, text: str
     if (!equipment && products.length > 1) return { outcome: 'ambiguous', products, barcode };
 
     const product = products.length === 1 ? products[0] : undefined;
-    const item = createItem(taskId, barcode, product ?? barcode.gtin ?? printableText);
+    const item = createItem(taskId, barcode, product ?? freeTextReference);
     if (!equipment) return addItem(context, transaction, item);
     return addItem(context, transaction, {
       ...item,
@@ -76,8 +78,12 @@ function isSameItem(line: PartLine, item: Item): boolean {
   if (line.serial !== item.serial) return false;
   // A machine's label can carry its serial number both alone and within a GS1 code.
   if (item.kind === 'equipment') return line.name === item.name;
-  const hasSameReference = line.freeTextReference?.toLowerCase() === item.freeTextReference?.toLowerCase();
+  const hasSameReference = normalizeReference(line.freeTextReference) === normalizeReference(item.freeTextReference);
   return line.productId === item.productId && hasSameReference && line.lot === item.lot;
+}
+
+function normalizeReference(reference: string | null): string | null {
+  return reference && (parseBarcode(reference).gtin ?? reference.toLowerCase());
 }
 
 async function addItem(
