@@ -23,13 +23,14 @@ function summarizeAnswer({ field, value }: Answer, localization: Localization): 
   return { label: field.label, value: formatFieldValue(field, value, localization), file };
 }
 
-/** Returns one line for the text cells of each row, and one for each of its files. */
 function summarizeRows({ field, rows }: Answer, localization: Localization): SummaryLine[] {
-  return rows.flatMap(({ cells }, index) => {
-    const label = `${field.label} ${index + 1}`;
-    const cellLines = cells.map((cell) => summarizeAnswer(cell, localization)).filter((line) => line.value !== '');
-    const texts = cellLines.filter((line) => !line.file).map((line) => `${line.label}: ${line.value}`);
-    const fileLines = cellLines.filter((line) => line.file).map((line) => ({ ...line, label, detail: line.label }));
-    return [{ label, value: texts.join('\n') }, ...fileLines];
-  });
+  return rows.map(({ cells }, index) => ({
+    label: `${field.label} ${index + 1}`,
+    value: cells
+      .filter((cell) => cell.field.isWritable)
+      .map((cell) => summarizeAnswer(cell, localization))
+      .filter(({ value }) => value !== '')
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join('\n'),
+  }));
 }

@@ -11,6 +11,8 @@ test.each([
   ['x_customer_signature', 'Podpis', null],
   ['x_approval', 'Approved by', 'Client'],
   ['x_signature', 'Signature', null],
+  ['x_signature', 'Signature', 'Technical inspection'],
+  ['x_signature', 'Customer accepts the inspection', null],
 ])('%s, labelled %p in section %p, is the customer signature', (key, label, sectionTitle) => {
   expect(findClosingSignatureField([createAnswer(key, label, sectionTitle)])?.key).toBe(key);
 });

@@ -11,7 +11,7 @@ const CUSTOMER_PATTERN =
   /\b(cust\b|customer|client|owner|homeowner|tenant|occupant|proprietaire|locataire|kund|auftraggeber|betreiber|eigentumer|mieter|propietario|inquilino|klant)/;
 
 const TECHNICIAN_PATTERN =
-  /\b(tech|tecnico|engineer|worker|employee|agent|inspect|install(er|ateur|ador)|operator|operario|intervenant)|techniker|monteur|kundendienst|mitarbeiter|prufer/;
+  /\b(tech\b|technici|tecnico|engineers?\b|worker|employee|agent|inspect(or|eur|ed)|install(er|ateur|ador)|operator|operario|intervenant)|techniker|monteur|kundendienst|mitarbeiter|prufer/;
 
 /** A label that names nobody. */
 const NEUTRAL_LABEL_PATTERN =

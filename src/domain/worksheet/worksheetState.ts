@@ -65,12 +65,14 @@ export function evaluateWorksheet(data: WorksheetData, now: Timestamp): Workshee
   };
 }
 
-/** Lists the answers for a summary, in view order: no empty answer but a switch, and no closing signature. */
+/**
+ * Lists the answers for a summary, in view order: no empty answer but a switch, and no closing signature. A computed
+ * value is left out too: it dates from the last sync, so it can contradict the answers.
+ */
 export function listVisibleAnswers({ items, closingSignatureField }: WorksheetState): SectionAnswer[] {
-  return removeRepetitions(items.filter((item) => item.kind === 'answer')).filter(
-    ({ field, isEmpty }) =>
-      field.key !== closingSignatureField?.key && (!isEmpty || (field.type === 'boolean' && field.isWritable)),
-  );
+  return removeRepetitions(items.filter((item) => item.kind === 'answer'))
+    .filter(({ field }) => (field.isWritable || field.isDropped) && field.key !== closingSignatureField?.key)
+    .filter(({ field, isEmpty }) => !isEmpty || field.type === 'boolean');
 }
 
 function listEditableAnswers(items: WorksheetItem[]): SectionAnswer[] {
