@@ -2,7 +2,7 @@ import { compact, omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
-import { createTaskId, parseTaskId } from '../../domain/task';
+import { createTaskId, parseTaskId, type TaskId } from '../../domain/task';
 import type { TemplateField, TemplateSection, WorksheetTemplate } from '../../domain/worksheet/template';
 import { ACCESS_ERROR, catchExceptions } from '../client/rpcErrors';
 import { findProbedField, hasField, type GatewayContext } from '../GatewayContext';
