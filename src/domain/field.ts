@@ -20,6 +20,8 @@ export type FieldType =
   | 'one2many'
   | 'unsupported';
 
+export const NUMBER_TYPES: FieldType[] = ['integer', 'float', 'monetary', 'duration'];
+
 /** A selection option, a tag or a related record. */
 export interface Choice {
   id: number | string;

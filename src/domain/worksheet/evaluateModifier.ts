@@ -1,11 +1,10 @@
 import { serializeDateTime } from '../expression/dates';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { isTruthy, type PythonDict, type PythonValue } from '../expression/pythonValue';
-import type { FieldType, FieldValue, FieldValues } from '../field';
+import { NUMBER_TYPES, type FieldType, type FieldValue, type FieldValues } from '../field';
+import { isStoredFile } from '../storedFile';
 import type { Modifier, TemplateField } from './template';
 import type { WorksheetRow } from './worksheet';
-
-const NUMBER_TYPES: FieldType[] = ['integer', 'float', 'monetary', 'duration'];
 
 /** Returns `null` when the result depends on an expression that cannot be evaluated. */
 export function evaluateModifier(modifier: Modifier, scope: PythonDict): boolean | null {
@@ -30,7 +29,7 @@ function convertToPython(type: FieldType, value: FieldValue): PythonValue {
   if (value === null && type === 'many2many') return [];
   if (value === null) return NUMBER_TYPES.includes(type) ? 0 : false;
   if (Array.isArray(value)) return value.map((choice) => choice.id);
-  if (typeof value === 'object') return 'checksum' in value ? value.checksum : value.id;
+  if (typeof value === 'object') return isStoredFile(value) ? value.checksum : value.id;
   if (type === 'datetime') return serializeDateTime(Number(value));
   return value;
 }

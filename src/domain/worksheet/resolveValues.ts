@@ -1,5 +1,6 @@
-import type { FieldType, FieldValue, FieldValues } from '../field';
+import { NUMBER_TYPES, type FieldType, type FieldValue, type FieldValues } from '../field';
 import { isLocalDate } from '../localDate';
+import { isStoredFile } from '../storedFile';
 import type { TemplateField } from './template';
 
 /**
@@ -21,11 +22,8 @@ function isValueOfType(value: FieldValue, type: FieldType): boolean {
   if (value === null) return true;
   if (Array.isArray(value)) return type === 'many2many';
   if (typeof value === 'boolean') return type === 'boolean';
-  if (typeof value === 'object') {
-    return 'checksum' in value ? ['image', 'file', 'signature'].includes(type) : type === 'many2one';
-  }
-  if (typeof value === 'number') {
-    return ['integer', 'float', 'monetary', 'duration', 'datetime', 'selection'].includes(type);
-  }
+  if (isStoredFile(value)) return ['image', 'file', 'signature'].includes(type);
+  if (typeof value === 'object') return type === 'many2one';
+  if (typeof value === 'number') return [...NUMBER_TYPES, 'datetime', 'selection'].includes(type);
   return type === 'date' ? isLocalDate(value) : ['text', 'multiline', 'html', 'selection'].includes(type);
 }

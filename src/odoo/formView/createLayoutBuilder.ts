@@ -9,6 +9,8 @@ type Section = Heading & { fields: TemplateField[]; texts: StaticText[] };
 export interface LayoutBuilder {
   /** The heading of the items that are added next. */
   heading: Heading;
+  /** The separators and headings since the last item. They are shown above the next title. */
+  pendingTitles: string[];
   isHeadingUsed(): boolean;
   addField(field: TemplateField): void;
   addText(text: Omit<StaticText, 'fieldIndex'>): void;
@@ -25,6 +27,7 @@ export function createLayoutBuilder(): LayoutBuilder {
     if (current?.heading !== builder.heading) {
       current = { heading: builder.heading, section: { ...builder.heading, fields: [], texts: [] } };
       sections.push(current.section);
+      builder.pendingTitles = [];
     }
     return current.section;
   }
@@ -44,6 +47,7 @@ export function createLayoutBuilder(): LayoutBuilder {
 
   const builder: LayoutBuilder = {
     heading: { title: null, parentTitles: [], invisible: false, titleInvisible: false },
+    pendingTitles: [],
     isHeadingUsed: () => current?.heading === builder.heading,
     addField,
     addText(text) {

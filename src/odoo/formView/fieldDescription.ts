@@ -81,7 +81,8 @@ export function findWidget({ type }: FieldDescription, widgetName = ''): Widget 
   return WIDGETS.get(`${type}:${widgetName}`);
 }
 
-/** Whether the server derives the value. A one2many or many2many field also has `depends` when it only has a domain. */
-export function isDerived({ type, readonly, related, store, depends = [] }: FieldDescription): boolean {
-  return Boolean(readonly || related) || store === false || (depends.length > 0 && !type.endsWith('2many'));
+/** Whether the server derives the value of `key`. A to-many field with a domain depends on its own records. */
+export function isDerived(key: string, { readonly, related, store, depends = [] }: FieldDescription): boolean {
+  const isComputed = depends.some((path) => !path.startsWith(`${key}.`));
+  return Boolean(readonly || related) || store === false || isComputed;
 }

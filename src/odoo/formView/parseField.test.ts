@@ -31,10 +31,15 @@ test.each([
   { type: 'float', store: false },
   { type: 'float', readonly: true },
   { type: 'float', depends: ['x_pressure'] },
+  { type: 'many2many', depends: ['x_pressure'] },
   { type: 'json' },
   undefined,
 ])('a field described as %j is neither writable nor required', (description) => {
   expect(parseOneField(description, 'required="1"')).toMatchObject({ isWritable: false, required: false });
+});
+
+test('a many2many field that depends on its own records through its domain is writable', () => {
+  expect(parseOneField({ type: 'many2many', depends: ['x_value.is_company'] }).isWritable).toBe(true);
 });
 
 test('x_name is not writable although its description allows it', () => {

@@ -1,11 +1,10 @@
 import { isTag, type Element } from 'domhandler';
 import { uniqBy } from 'es-toolkit';
 
-import { evaluateExpression } from '../../domain/expression/evaluateExpression';
-import { isDict, type PythonDict } from '../../domain/expression/pythonValue';
+import type { PythonDict } from '../../domain/expression/pythonValue';
 import type { FieldType } from '../../domain/field';
 import type { TemplateField } from '../../domain/worksheet/template';
-import { isIgnored, normalizeText } from './elements';
+import { isIgnored, normalizeText, parseWidgetOptions } from './elements';
 import { findWidget, getFieldType, isDerived, parseFieldDescription, type FieldDescription } from './fieldDescription';
 import { combineModifiers, NO_MODIFIERS, parseModifier, parseModifiers, type Modifiers } from './modifiers';
 import { parseDomain } from './parseDomain';
@@ -35,7 +34,7 @@ export function parseField(element: Element, inherited: Modifiers, context: View
   const typeAttributes = parseTypeAttributes(type, element, description, context);
   const isWritable =
     type !== 'unsupported' &&
-    !isDerived(description) &&
+    !isDerived(key, description) &&
     !context.protectedKeys.includes(key) &&
     (typeAttributes.columns?.some((column) => column.isWritable) ?? true);
 
@@ -93,7 +92,7 @@ function parseTypeAttributes(
 function findFileNameKey({ attribs: { filename = '' } }: Element, context: ViewContext): string | undefined {
   const description = parseFieldDescription(context.fields[filename]);
   const isWritable =
-    description.type === 'char' && !isDerived(description) && !context.protectedKeys.includes(filename);
+    description.type === 'char' && !isDerived(filename, description) && !context.protectedKeys.includes(filename);
   return isWritable ? filename : undefined;
 }
 
@@ -129,8 +128,6 @@ function parseColumns(container: Element, inherited: Modifiers, context: ViewCon
   });
 }
 
-function isStaticStatusBar({ attribs }: Element): boolean {
-  if (attribs.widget !== 'statusbar') return false;
-  const options = evaluateExpression(attribs.options ?? '{}', {});
-  return !(isDict(options) && options.clickable);
+function isStaticStatusBar(element: Element): boolean {
+  return element.attribs.widget === 'statusbar' && !parseWidgetOptions(element).clickable;
 }

@@ -6,6 +6,8 @@ const fields = {
   x_serial: { type: 'char', string: 'Serial number' },
   x_pressure: { type: 'float', string: 'Pressure' },
   x_leak: { type: 'boolean', string: 'Leak found' },
+  x_start: { type: 'date', string: 'Start' },
+  x_end: { type: 'date', string: 'End' },
 };
 
 function parseSheet(content) {
@@ -61,6 +63,22 @@ describe('sections', () => {
     expect(sections).toMatchObject([{ title: 'Parts', parentTitles: ['Repair'] }]);
   });
 
+  test.each(['<h3>Gas</h3><field name="x_leak"/>', '<group string="Gas"><field name="x_leak"/></group>'])(
+    'a heading that directly precedes %p is its parent title',
+    (content) => {
+      expect(parseSheet(`<h2>Safety</h2>${content}`).sections).toMatchObject([
+        { title: 'Gas', parentTitles: ['Safety'] },
+      ]);
+    },
+  );
+
+  test('a date range shows both of its fields', () => {
+    const content = `<field name="x_start" widget="daterange" options="{'end_date_field': 'x_end'}"/>
+      <field name="x_end" invisible="1"/>`;
+
+    expect(getOutline(content)).toEqual([[null, 'x_start', 'x_end']]);
+  });
+
   test('comments, buttons and the chatter contribute nothing', () => {
     const content = `<!-- <field name="x_leak"/> --><button string="Print"><field name="x_pressure"/></button>
       <div class="oe_chatter"><field name="message_ids"/></div>`;
@@ -87,6 +105,20 @@ describe('texts', () => {
     '<label for="x_serial"/><field name="x_serial" string="Plate"/>',
   ])('%p replaces the label', (content) => {
     expect(parseSheet(content).sections).toMatchObject([{ fields: [{ label: 'Plate' }], texts: [] }]);
+  });
+
+  test.each([
+    '<div invisible="1"><label for="x_serial" string="Plate"/></div>',
+    '<field name="x_lines"><form><label for="x_serial" string="Plate"/></form></field>',
+  ])('the label in %p is not that of the field', (content) => {
+    expect(parseSheet(`<field name="x_serial"/>${content}`).sections[0].fields[0].label).toBe('Serial number');
+  });
+
+  test.each([
+    '<field name="x_leak"/><h3>Do not relight</h3>',
+    '<div class="alert alert-danger"><h4>Do not relight</h4></div><field name="x_leak"/>',
+  ])('the heading of %p is a static text', (content) => {
+    expect(parseSheet(content).sections).toMatchObject([{ title: null, texts: [{ text: 'Do not relight' }] }]);
   });
 
   test('a short text after a number is its unit', () => {

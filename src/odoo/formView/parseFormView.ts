@@ -1,22 +1,25 @@
 import type { Element } from 'domhandler';
-import { getElementsByTagName, textContent } from 'domutils';
+import { getElementsByTagName } from 'domutils';
+import { uniq } from 'es-toolkit';
 
-import type { FieldType } from '../../domain/field';
+import { NUMBER_TYPES } from '../../domain/field';
 import type { TemplateField, TemplateLayout } from '../../domain/worksheet/template';
+import { collectLabels, type Label } from './collectLabels';
 import { createLayoutBuilder, type LayoutBuilder } from './createLayoutBuilder';
 import { hasClass, isIgnored, normalizeText } from './elements';
+import { expandDateRange } from './expandDateRange';
+import { findHeadingText } from './findHeadingText';
 import { NO_MODIFIERS, parseModifiers, type Modifiers } from './modifiers';
 import { parseArch } from './parseArch';
 import { parseField, type ViewContext } from './parseField';
 import { splitContent } from './splitContent';
 
-/** `x_name` is related to the task's name, which its description does not reveal. */
+/** They identify the worksheet. `x_name` is related to the task's name, so a write would rename the task. */
 const PROTECTED_KEYS = ['id', 'x_project_task_id', 'x_name'];
 
 /** Odoo opens a worksheet with the id of its task in this context key, and views test only its presence. */
 const ACTION_CONTEXT = { default_x_project_task_id: true };
 
-const TYPES_WITH_UNIT: FieldType[] = ['integer', 'float', 'monetary', 'duration'];
 const MAX_UNIT_LENGTH = 12;
 
 export interface FormView {
@@ -33,8 +36,8 @@ export interface FormView {
 interface Traversal {
   context: ViewContext;
   builder: LayoutBuilder;
-  /** The texts of the `<label for>` elements that no field has taken yet, by field id or name. */
-  labels: Map<string, string[]>;
+  /** The labels that no field has taken yet, by target. */
+  labels: Map<string, Label[]>;
 }
 
 /** What an element inherits from its ancestors. */
@@ -50,28 +53,17 @@ export function parseFormView({ arch, fields, models = {}, userId }: FormView): 
   const constants = { context: ACTION_CONTEXT, ...(userId === undefined ? {} : { uid: userId }) };
   const context: ViewContext = { fields, models, constants, protectedKeys: PROTECTED_KEYS, isSubview: false };
   const builder = createLayoutBuilder();
-  const labels = collectLabels(form, context);
+  const labels = collectLabels(form, constants);
   visitChildren(form, { modifiers: NO_MODIFIERS, titles: [], isWarning: false }, { context, builder, labels });
   return { ...builder.getLayout(), constants };
 }
 
-function collectLabels(form: Element, { constants }: ViewContext): Map<string, string[]> {
-  const labels = new Map<string, string[]>();
-  for (const label of getElementsByTagName('label', form)) {
-    const target = label.attribs.for;
-    const text = normalizeText(label.attribs.string ?? textContent(label));
-    if (!target || !text || parseModifiers(label, NO_MODIFIERS, constants).invisible === true) continue;
-    labels.set(target, [...(labels.get(target) ?? []), text]);
-  }
-  return labels;
-}
-
 function visitChildren(container: Element, ancestry: Ancestry, traversal: Traversal): void {
   const content = splitContent(container);
-  let previousField: TemplateField | null = null;
+  let previousField: TemplateField | undefined;
   for (const [index, item] of content.entries()) {
     if (typeof item !== 'string') {
-      previousField = item.name === 'field' ? visitField(item, ancestry, traversal) : null;
+      previousField = item.name === 'field' ? visitField(item, ancestry, traversal).at(-1) : undefined;
       if (!previousField && !isIgnored(item)) visitContainer(item, ancestry, traversal);
     } else if (previousField && index === content.length - 1 && isUnit(item, previousField)) {
       previousField.unit = item;
@@ -82,14 +74,21 @@ function visitChildren(container: Element, ancestry: Ancestry, traversal: Traver
 }
 
 function isUnit(text: string, { type }: TemplateField): boolean {
-  return TYPES_WITH_UNIT.includes(type) && text.length <= MAX_UNIT_LENGTH;
+  return NUMBER_TYPES.includes(type) && text.length <= MAX_UNIT_LENGTH;
 }
 
-function visitField(element: Element, { modifiers }: Ancestry, { context, builder, labels }: Traversal): TemplateField {
-  const field = parseField(element, modifiers, context);
-  if (field.invisible !== true) field.label = labels.get(element.attribs.id ?? field.key)?.shift() ?? field.label;
-  builder.addField(field);
-  return field;
+function visitField(
+  element: Element,
+  { modifiers }: Ancestry,
+  { context, builder, labels }: Traversal,
+): TemplateField[] {
+  const fields = expandDateRange(element).map((fieldElement) => {
+    const field = parseField(fieldElement, modifiers, context);
+    const label = field.invisible === true ? undefined : labels.get(fieldElement.attribs.id ?? field.key)?.shift();
+    return { ...field, label: label?.text ?? field.label };
+  });
+  fields.forEach(builder.addField);
+  return fields;
 }
 
 function visitText(text: string, { modifiers: { invisible }, isWarning }: Ancestry, { builder }: Traversal): void {
@@ -99,21 +98,23 @@ function visitText(text: string, { modifiers: { invisible }, isWarning }: Ancest
 }
 
 function visitContainer(element: Element, parent: Ancestry, traversal: Traversal): void {
+  const { builder, context } = traversal;
   const ancestry: Ancestry = {
-    modifiers: parseModifiers(element, parent.modifiers, traversal.context.constants),
+    modifiers: parseModifiers(element, parent.modifiers, context.constants),
     titles: parent.titles,
     isWarning: parent.isWarning || hasClass(element, ['alert-warning', 'alert-danger']),
   };
   if (element.name === 'group' || element.name === 'page') return visitGroup(element, ancestry, traversal);
 
-  const title = findHeadingText(element);
+  const title = ancestry.isWarning ? undefined : findHeadingText(element);
   if (title && ancestry.modifiers.invisible !== true) {
-    traversal.builder.heading = {
+    builder.heading = {
       title,
-      parentTitles: parent.titles,
+      parentTitles: [...parent.titles, ...builder.pendingTitles],
       invisible: false,
       titleInvisible: ancestry.modifiers.invisible,
     };
+    if (ancestry.modifiers.invisible === false) builder.pendingTitles.push(title);
   } else if (element.name === 'label' && element.attribs.for) {
     for (const field of getElementsByTagName('field', element)) visitField(field, ancestry, traversal);
   } else {
@@ -127,15 +128,9 @@ function visitGroup(element: Element, ancestry: Ancestry, traversal: Traversal):
   const { titles, modifiers } = ancestry;
   const outerHeading = builder.heading;
   const title = normalizeText(element.attribs.string);
-  if (title) builder.heading = { title, parentTitles: titles, invisible: modifiers.invisible, titleInvisible: false };
+  const parentTitles = [...titles, ...builder.pendingTitles];
+  if (title) builder.heading = { title, parentTitles, invisible: modifiers.invisible, titleInvisible: false };
   visitChildren(element, { ...ancestry, titles: title ? [...titles, title] : titles }, traversal);
   // A separator at the end of an untitled group is the heading of what follows the group.
   if (title || builder.isHeadingUsed()) builder.heading = outerHeading;
-}
-
-function findHeadingText(element: Element): string | undefined {
-  if (element.name === 'separator') return normalizeText(element.attribs.string);
-  const isHeading = /^h[1-6]$/.test(element.name) || hasClass(element, ['o_horizontal_separator']);
-  if (!isHeading || getElementsByTagName('field', element).length > 0) return undefined;
-  return normalizeText(textContent(element));
 }
