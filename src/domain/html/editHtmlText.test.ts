@@ -8,6 +8,7 @@ const IMAGE = '<p><img src="/web/image/7" alt=""></p>';
 const LINK = '<p>See <a href="https://example.com/a?b=1&amp;c=2">the manual</a> first</p>';
 const TABLE = '<table class="table"><tbody><tr><td>Flow</td><td><p>55&nbsp;°C</p></td></tr></tbody></table>';
 const CHECKLIST = '<ul class="o_checklist">\n  <li class="o_checked">Isolate</li>\n  <li>Drain</li>\n</ul>';
+const PREFORMATTED = '<pre>Tom &amp; Co\r\n\n  Gate 12</pre>';
 
 test('editing one block keeps the source of images, links and tables', () => {
   const html = `<p>Old</p>${IMAGE}${LINK}${TABLE}`;
@@ -37,6 +38,10 @@ test('removing the text beside an image keeps the image', () => {
   expect(editHtmlText('<p>a<img src="x"></p>', '')).toBe('<p><img src="x"></p>');
 });
 
+test('editing a line of preformatted text keeps its other lines', () => {
+  expect(editHtmlText(PREFORMATTED, 'Tom & Co\n\n  Gate 34')).toBe(PREFORMATTED.replace('12', '34'));
+});
+
 test('I7: typed markup stays text', () => {
   expect(editHtmlText('', 'a <b c & "d"\ne')).toBe('<p>a &lt;b c &amp; &quot;d&quot;</p><p>e</p>');
 });
@@ -48,7 +53,16 @@ test('HTML past the nesting limit is kept, and the text is appended', () => {
 });
 
 describe('for generated documents', () => {
-  const blocks = [IMAGE, LINK, TABLE, CHECKLIST, '<p><br></p>', '<p>a<br><i>b<br>c</i></p>', '<div>d<p>e</p>f</div>'];
+  const blocks = [
+    IMAGE,
+    LINK,
+    TABLE,
+    CHECKLIST,
+    PREFORMATTED,
+    '<p><br></p>',
+    '<p>a<br><i>b<br>c</i></p>',
+    '<div>d<p>e</p>f</div>',
+  ];
   const htmlArbitrary = fc.array(fc.constantFrom(...blocks), { maxLength: 6 }).map((parts) => parts.join(''));
   const lineArbitrary = fc.oneof(
     fc.constantFrom(...blocks.flatMap((block) => convertHtmlToText(block).split('\n'))),

@@ -1,6 +1,7 @@
 import { type ChildNode, type Element, isTag, isText, type Text } from 'domhandler';
 
 import { parseHtml } from './parseHtml';
+import { splitPreformattedText } from './splitPreformattedText';
 
 const BLOCK_TAG_PATTERN = /^(p|div|h[1-6]|[uod]l|li|d[td]|table|tr|t[hd]|caption|blockquote|pre|section|hr)$/;
 
@@ -53,7 +54,10 @@ export function listHtmlLines(html: string): HtmlLine[] {
   }
 
   function visitNodes(nodes: ChildNode[], block: Element | null): void {
-    for (const node of nodes) {
+    // Odoo stores the body of a plain-text e-mail in a <pre>.
+    const isPreformatted = block?.name === 'pre';
+    const parts = nodes.flatMap((node) => (isPreformatted && isText(node) ? splitPreformattedText(html, node) : node));
+    for (const node of parts) {
       if (isText(node)) textNodes.push(node);
       if (!isTag(node) || isHiddenElement(node)) continue;
 
