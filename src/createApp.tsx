@@ -59,4 +59,4 @@ export function createApp({ servicesPromise, uiPlatform, demoCredentials, appVer
   };
 }
 
-const useStyles = createStyleHook((colors) => ({ root: { flex: 1, backgroundColor: colors.bezel } }));
+const useStyles = createStyleHook((colors) => ({ root: { flex: 1, backgroundColor: colors.header } }));

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const LABEL_COLORS = {
-  primary: 'keyText',
+  primary: 'primaryText',
   secondary: 'text',
   danger: 'error',
   plain: 'link',
@@ -84,9 +84,9 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: SIZES.cornerRadius,
     borderWidth: 1,
-    borderBottomWidth: SIZES.keyEdge,
+    borderBottomWidth: SIZES.buttonEdge,
   },
-  primary: { backgroundColor: colors.key, borderColor: colors.keyEdge },
+  primary: { backgroundColor: colors.primary, borderColor: colors.primaryBorder },
   secondary: { backgroundColor: colors.tile, borderColor: colors.outline },
   danger: { backgroundColor: colors.tile, borderColor: colors.error },
   plain: { borderColor: 'transparent' },
@@ -94,7 +94,7 @@ const useStyles = createStyleHook((colors) => ({
   filling: { flexGrow: 1 },
   disabled: { backgroundColor: colors.pressed, borderColor: colors.divider },
   // The padding replaces the edge, so that the label moves down and the height stays.
-  pressed: { borderBottomWidth: 1, paddingTop: SPACING.sm + SIZES.keyEdge - 1 },
+  pressed: { borderBottomWidth: 1, paddingTop: SPACING.sm + SIZES.buttonEdge - 1 },
   shaded: { backgroundColor: colors.pressed },
   label: { textAlign: 'center' },
 }));

@@ -34,7 +34,6 @@ export function ChoiceGroup<Id extends Choice['id']>({
             role="radio"
             label={name}
             isSelected={id === value}
-            isDisabled={fieldProps.isDisabled}
             isInvalid={!!fieldProps.error}
             onPress={() => (id === value ? onClear?.() : onChange(id))}
           />

@@ -15,19 +15,11 @@ interface ChoiceOptionProps {
   role: 'radio' | 'checkbox';
   label: string;
   isSelected: boolean;
-  isDisabled?: boolean;
   isInvalid?: boolean;
   onPress: () => void;
 }
 
-export function ChoiceOption({
-  role,
-  label,
-  isSelected,
-  isDisabled,
-  isInvalid,
-  onPress,
-}: ChoiceOptionProps): ReactElement {
+export function ChoiceOption({ role, label, isSelected, isInvalid, onPress }: ChoiceOptionProps): ReactElement {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   return (
@@ -35,14 +27,12 @@ export function ChoiceOption({
       role={role}
       aria-label={label}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [
         fieldStyles.box,
         styles.option,
         isInvalid && fieldStyles.invalid,
-        isDisabled && fieldStyles.disabled,
-        isSelected && (isDisabled ? styles.selectedDisabled : styles.selected),
+        isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
     >
@@ -55,6 +45,5 @@ export function ChoiceOption({
 const useStyles = createStyleHook((colors) => ({
   option: { flexGrow: 1, gap: SPACING.sm, minWidth: SIZES.target, maxWidth: '100%', padding: SPACING.md },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
-  selectedDisabled: { backgroundColor: colors.secondaryText },
   pressed: { opacity: 0.6 },
 }));

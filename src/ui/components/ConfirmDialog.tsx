@@ -11,10 +11,10 @@ interface ConfirmDialogProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
-  isBusy?: boolean;
+  confirmVariant?: 'danger' | 'primary';
   onConfirm: () => void;
-  onCancel: () => void;
+  /** Called for either choice, and before `onConfirm`, which may unmount the screen below the dialog. */
+  onClose: () => void;
 }
 
 /** It is open while it is mounted. */
@@ -23,26 +23,27 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
-  isDestructive = false,
-  isBusy = false,
+  confirmVariant = 'danger',
   onConfirm,
-  onCancel,
+  onClose,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Dialog
       title={title}
-      onClose={onCancel}
+      onClose={onClose}
       actions={
         <Row wraps>
-          <Button isLarge fillsRow label={cancelLabel ?? t('common:cancel')} onPress={onCancel} />
+          <Button isLarge fillsRow label={cancelLabel ?? t('common:cancel')} onPress={onClose} />
           <Button
             isLarge
             fillsRow
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant={confirmVariant}
             label={confirmLabel}
-            isBusy={isBusy}
-            onPress={onConfirm}
+            onPress={() => {
+              onClose();
+              onConfirm();
+            }}
           />
         </Row>
       }

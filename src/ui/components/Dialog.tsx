@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, SPACING } from '../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SPACING } from '../theme/theme';
 import { ActionBar } from './ActionBar';
-import { MAX_HEADER_FONT_SCALE } from './Header';
+import { KeyboardAvoidingModal } from './KeyboardAvoidingModal';
 import { Text } from './Text';
 import { Toast } from './Toast';
 
@@ -27,37 +26,24 @@ export function Dialog({ title, actions, onClose, isScrollable = true, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, !isScrollable && styles.fullHeight, { marginTop: insets.top + SPACING.lg }]}
-        >
-          <View style={styles.titleBar}>
-            <Text role="heading" variant="title" color="bezelText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {title}
-            </Text>
-          </View>
-          {isScrollable ? (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fullHeight}>{children}</View>
-          )}
-          <Toast showsErrorsOnly />
-          <ActionBar>{actions}</ActionBar>
+    <KeyboardAvoidingModal accessibilityLabel={title} onClose={onClose} style={styles.backdrop}>
+      <View style={[styles.panel, !isScrollable && styles.fullHeight, { marginTop: insets.top + SPACING.lg }]}>
+        <View style={styles.titleBar}>
+          <Text role="heading" variant="title" color="headerText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {title}
+          </Text>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        {isScrollable ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fullHeight}>{children}</View>
+        )}
+        <Toast showsErrorsOnly />
+        <ActionBar>{actions}</ActionBar>
+      </View>
+    </KeyboardAvoidingModal>
   );
 }
 
@@ -70,7 +56,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    backgroundColor: colors.bezel,
+    backgroundColor: colors.header,
   },
   content: { gap: SPACING.md, padding: SPACING.lg },
 }));

@@ -12,7 +12,6 @@ export interface FieldProps {
   help?: string;
   error?: string;
   isRequired?: boolean;
-  isDisabled?: boolean;
 }
 
 /** Puts the label above an input, and its error and help below. */
@@ -77,5 +76,4 @@ export const useFieldStyles = createStyleHook((colors) => ({
   },
   focused: { borderColor: colors.text, outlineColor: colors.text, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.error, outlineColor: colors.error, outlineStyle: 'solid', outlineWidth: 1 },
-  disabled: { borderColor: colors.divider, backgroundColor: colors.background },
 }));

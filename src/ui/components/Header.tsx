@@ -2,18 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SIZES, SPACING } from '../theme/theme';
 import { Text } from './Text';
-
-/** A header does not scroll, so its text grows less than the content's, as in the systems' own title bars. */
-export const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface HeaderProps {
   title: string;
   subtitle?: string;
   leadingButton?: ReactNode;
   trailingButtons?: ReactNode;
-  /** Shown on the bezel, below the title. */
+  /** Shown in the header, below the title. */
   children?: ReactNode;
 }
 
@@ -28,18 +25,18 @@ export function Header({ title, subtitle, leadingButton, trailingButtons, childr
           <Text
             role="heading"
             variant="title"
-            color="bezelText"
+            color="headerText"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
             <Text
               variant="label"
-              color="bezelSecondaryText"
+              color="headerSecondaryText"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
               {subtitle}
             </Text>
@@ -53,7 +50,7 @@ export function Header({ title, subtitle, leadingButton, trailingButtons, childr
 }
 
 const useStyles = createStyleHook((colors) => ({
-  header: { backgroundColor: colors.bezel },
+  header: { backgroundColor: colors.header },
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.primaryTarget, padding: SPACING.xs },
   titles: { flex: 1, paddingHorizontal: SPACING.xs },
   indented: { paddingLeft: SPACING.md },

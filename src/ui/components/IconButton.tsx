@@ -9,8 +9,8 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  /** `key` has an outline. `bezel` is for headers and other dark surfaces. */
-  variant?: 'plain' | 'key' | 'bezel';
+  /** `header` is for dark surfaces. */
+  variant?: 'plain' | 'outlined' | 'header';
   isDisabled?: boolean;
 }
 
@@ -22,7 +22,7 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const isOnBezel = variant === 'bezel';
+  const isInHeader = variant === 'header';
   return (
     <Pressable
       role="button"
@@ -31,12 +31,12 @@ export function IconButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        variant === 'key' && styles.key,
+        variant === 'outlined' && styles.outlined,
         isDisabled && styles.disabled,
-        pressed && (isOnBezel ? styles.pressedOnBezel : styles.pressed),
+        pressed && (isInHeader ? styles.pressedInHeader : styles.pressed),
       ]}
     >
-      <Icon name={icon} color={isOnBezel ? 'bezelText' : 'text'} />
+      <Icon name={icon} color={isInHeader ? 'headerText' : 'text'} />
     </Pressable>
   );
 }
@@ -49,8 +49,13 @@ const useStyles = createStyleHook((colors) => ({
     height: SIZES.target,
     borderRadius: SIZES.cornerRadius,
   },
-  key: { backgroundColor: colors.tile, borderColor: colors.outline, borderWidth: 1, borderBottomWidth: SIZES.keyEdge },
+  outlined: {
+    backgroundColor: colors.tile,
+    borderColor: colors.outline,
+    borderWidth: 1,
+    borderBottomWidth: SIZES.buttonEdge,
+  },
   disabled: { opacity: 0.4 },
   pressed: { backgroundColor: colors.pressed },
-  pressedOnBezel: { backgroundColor: colors.bezelKey },
+  pressedInHeader: { backgroundColor: colors.headerAccent },
 }));

@@ -29,17 +29,16 @@ export function PressableField({
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { t } = useTranslation();
-  const { label, error, isDisabled } = fieldProps;
+  const { label, error } = fieldProps;
   const hasValue = valueText !== '';
   const shownText = valueText || placeholder || t('common:choose');
 
   return (
     <FieldFrame {...fieldProps}>
-      <View style={[fieldStyles.box, !!error && fieldStyles.invalid, isDisabled && fieldStyles.disabled]}>
+      <View style={[fieldStyles.box, !!error && fieldStyles.invalid]}>
         <Pressable
           role="button"
           aria-label={`${label}, ${shownText}`}
-          disabled={isDisabled}
           onPress={() => {
             Keyboard.dismiss();
             onPress();
@@ -49,9 +48,7 @@ export function PressableField({
           <Icon name={icon} color="secondaryText" />
           <Text color={hasValue ? 'text' : 'placeholder'}>{shownText}</Text>
         </Pressable>
-        {onClear && hasValue && !isDisabled && (
-          <IconButton icon="close" label={t('common:clearField', { label })} onPress={onClear} />
-        )}
+        {onClear && hasValue && <IconButton icon="close" label={t('common:clearField', { label })} onPress={onClear} />}
       </View>
     </FieldFrame>
   );

@@ -12,7 +12,7 @@ interface ProgressBarProps {
   segmentCount?: number;
 }
 
-/** A segmented bar, made to lie in a `Readout`. */
+/** A segmented bar, for use inside a `Readout`. */
 export function ProgressBar({ fraction, label, segmentCount = 20 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   return (
@@ -34,6 +34,6 @@ export function ProgressBar({ fraction, label, segmentCount = 20 }: ProgressBarP
 
 const useStyles = createStyleHook((colors) => ({
   bar: { flexDirection: 'row', gap: 3, marginVertical: SPACING.xs },
-  segment: { flex: 1, height: 10, backgroundColor: colors.readoutUnlit },
+  segment: { flex: 1, height: 10, backgroundColor: colors.readoutTrack },
   filled: { backgroundColor: colors.readoutText },
 }));

@@ -52,7 +52,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: SIZES.cornerRadius,
     borderWidth: 1,
     borderTopWidth: 2,
-    borderColor: colors.readoutUnlit,
+    borderColor: colors.readoutTrack,
     backgroundColor: colors.readout,
   },
   compact: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },

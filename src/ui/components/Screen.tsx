@@ -17,15 +17,15 @@ import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Toast } from './Toast';
 
-/** The room that stays visible below a focused input. */
+/** The height that stays visible below a focused input. */
 const FIELD_ERROR_HEIGHT = 48;
 
 interface ScreenFrameProps {
   title: string;
   subtitle?: string;
-  /** `IconButton`s of the `bezel` variant. */
+  /** `IconButton`s of the `header` variant. */
   headerButtons?: ReactNode;
-  /** Shown on the bezel, below the title. */
+  /** Shown in the header, below the title. */
   headerContent?: ReactNode;
   /** The buttons of the bottom bar, which stays above the keyboard. */
   actions?: ReactNode;
@@ -73,7 +73,7 @@ export function Screen({
         subtitle={subtitle}
         leadingButton={
           !isFirstRoute && (
-            <IconButton variant="bezel" icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
+            <IconButton variant="header" icon="arrow-left" label={t('common:back')} onPress={navigation.goBack} />
           )
         }
         trailingButtons={headerButtons}

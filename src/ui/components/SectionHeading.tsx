@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, SPACING, type ColorName } from '../theme/theme';
+import { createStyleHook, SPACING } from '../theme/theme';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function SectionHeading({ title, color = 'text' }: { title: string; color?: ColorName }): ReactElement {
+export function SectionHeading({ title }: { title: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row style={styles.heading}>
-      <Text role="heading" variant="heading" color={color}>
+      <Text role="heading" variant="heading">
         {title}
       </Text>
       <View style={styles.line} />

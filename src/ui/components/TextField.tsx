@@ -3,11 +3,13 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyleHook, MAX_FONT_SCALE, SIZES, SPACING, TEXT_STYLES, useColors } from '../theme/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { Text } from './Text';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'editable'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** Shown inside the box, after the text, such as an `IconButton`. */
   trailing?: ReactNode;
+  unit?: string;
   /** For a `multiline` field that is the main content of its screen. */
   isTall?: boolean;
 }
@@ -17,8 +19,8 @@ export function TextField({
   help,
   error,
   isRequired,
-  isDisabled,
   trailing,
+  unit,
   isTall,
   onFocus,
   onBlur,
@@ -31,18 +33,10 @@ export function TextField({
 
   return (
     <FieldFrame label={label} help={help} error={error} isRequired={isRequired}>
-      <View
-        style={[
-          fieldStyles.box,
-          isFocused && fieldStyles.focused,
-          !!error && fieldStyles.invalid,
-          isDisabled && fieldStyles.disabled,
-        ]}
-      >
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}>
         <TextInput
           aria-label={label}
           accessibilityHint={error}
-          editable={!isDisabled}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.link}
@@ -57,6 +51,11 @@ export function TextField({
           }}
           {...inputProps}
         />
+        {unit !== undefined && (
+          <Text variant="fieldLabel" color="secondaryText" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
         {trailing}
       </View>
     </FieldFrame>
@@ -74,4 +73,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   multiline: { minHeight: 2 * SIZES.primaryTarget, paddingTop: SPACING.md, textAlignVertical: 'top' },
   tall: { minHeight: 5 * SIZES.primaryTarget },
+  unit: { paddingRight: SPACING.md },
 }));

@@ -12,7 +12,7 @@ interface ToggleProps extends FieldProps {
 }
 
 /** A switch whose whole row is the target. */
-export function Toggle({ label, help, error, isDisabled, value, onChange }: ToggleProps): ReactElement {
+export function Toggle({ label, help, error, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   return (
@@ -21,13 +21,11 @@ export function Toggle({ label, help, error, isDisabled, value, onChange }: Togg
         role="switch"
         aria-label={label}
         aria-checked={value}
-        disabled={isDisabled}
         onPress={() => onChange(!value)}
         style={({ pressed }) => [
           fieldStyles.box,
           styles.row,
           !!error && fieldStyles.invalid,
-          isDisabled && fieldStyles.disabled,
           pressed && styles.pressed,
         ]}
       >

@@ -21,16 +21,12 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
   if (!blockedAction) return null;
   return (
     <ConfirmDialog
-      isDestructive
       title={t('common:unsavedChanges.title')}
       message={t('common:unsavedChanges.message')}
       confirmLabel={t('common:discard')}
       cancelLabel={t('common:unsavedChanges.keepEditing')}
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(null)}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
     />
   );
 }

@@ -69,15 +69,11 @@ export function OperationTile({ operation }: { operation: UnsyncedOperation }): 
       )}
       {isConfirmingDiscard && (
         <ConfirmDialog
-          isDestructive
           title={t('outbox:discard.title')}
           message={t('outbox:discard.message', { title })}
           confirmLabel={t('outbox:discard.confirm')}
-          onConfirm={() => {
-            setIsConfirmingDiscard(false);
-            void discard.run(operation);
-          }}
-          onCancel={() => setIsConfirmingDiscard(false)}
+          onConfirm={() => discard.run(operation)}
+          onClose={() => setIsConfirmingDiscard(false)}
         />
       )}
     </Tile>

@@ -5,29 +5,28 @@ import { Pressable } from 'react-native';
 
 import { getOutboxCounts } from '../../database/outboxCounts';
 import { listSyncBadgeStates, type SyncBadgeState } from '../../domain/syncBadge';
-import { MAX_HEADER_FONT_SCALE } from '../components/Header';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Row';
 import type { StatusAppearance } from '../components/StatusLabel';
 import { Text } from '../components/Text';
 import { useDatabaseQuery } from '../hooks/useDatabaseQuery';
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SIZES, SPACING } from '../theme/theme';
 import { useLastSyncText } from './useLastSyncText';
 
 const APPEARANCES: Record<SyncBadgeState, Required<StatusAppearance>> = {
-  conflict: { icon: 'call-split', color: 'bezelWarning' },
-  rejected: { icon: 'alert-octagon-outline', color: 'bezelError' },
-  authenticationRequired: { icon: 'lock-outline', color: 'bezelWarning' },
-  unfinished: { icon: 'cloud-alert-outline', color: 'bezelWarning' },
-  syncing: { icon: 'sync', color: 'bezelText' },
-  offline: { icon: 'cloud-off-outline', color: 'bezelText' },
-  waitingForWifi: { icon: 'wifi-off', color: 'bezelText' },
-  pending: { icon: 'cloud-upload-outline', color: 'bezelText' },
-  synced: { icon: 'cloud-check-outline', color: 'bezelSuccess' },
+  conflict: { icon: 'call-split', color: 'headerWarning' },
+  rejected: { icon: 'alert-octagon-outline', color: 'headerError' },
+  authenticationRequired: { icon: 'lock-outline', color: 'headerWarning' },
+  unfinished: { icon: 'cloud-alert-outline', color: 'headerWarning' },
+  syncing: { icon: 'sync', color: 'headerText' },
+  offline: { icon: 'cloud-off-outline', color: 'headerText' },
+  waitingForWifi: { icon: 'wifi-off', color: 'headerText' },
+  pending: { icon: 'cloud-upload-outline', color: 'headerText' },
+  synced: { icon: 'cloud-check-outline', color: 'headerSuccess' },
 };
 
-/** Shows the state of the sync on the bezel, and opens the list of unsynced work. */
+/** Shows the state of the sync in the header, and opens the list of unsynced work. */
 export function SyncBadge(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -47,14 +46,14 @@ export function SyncBadge(): ReactElement {
     >
       <Icon name={icon} color={color} />
       <Row wraps isJustified style={styles.texts}>
-        <Text variant="fieldLabel" color={color} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="fieldLabel" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {states.map((state) => t(`settings:badge.${state}`, { count: countsByState[state] })).join(' · ')}
         </Text>
-        <Text variant="label" color="bezelSecondaryText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="label" color="headerSecondaryText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {lastSyncText}
         </Text>
       </Row>
-      <Icon name="chevron-right" color="bezelSecondaryText" />
+      <Icon name="chevron-right" color="headerSecondaryText" />
     </Pressable>
   );
 }
@@ -68,8 +67,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderTopWidth: 1,
-    borderColor: colors.bezelKey,
+    borderColor: colors.headerAccent,
   },
-  pressed: { backgroundColor: colors.bezelKey },
+  pressed: { backgroundColor: colors.headerAccent },
   texts: { flex: 1, rowGap: 0 },
 }));

@@ -14,7 +14,7 @@ import { SPACING } from '../theme/theme';
 
 const PULL_STAGES = ['tasks', 'customers', 'templates', 'history', 'attachments', 'products'] as const;
 
-/** Lights one segment, to show that a stage of unknown size has begun. */
+/** Fills one segment, to show that a stage of unknown size has begun. */
 const STARTED_FRACTION = 0.05;
 
 function getFraction({ recordCount, totalCount, isComplete }: StageProgress): number {

@@ -35,7 +35,7 @@ export const TaskCard = memo(function TaskCard({ task, shownDate }: TaskCardProp
   );
 });
 
-/** Says who, what and where. */
+/** Shows the customer, the task's name and the address. */
 export function TaskIdentity({
   task,
   isProminent = false,

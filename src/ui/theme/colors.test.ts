@@ -3,15 +3,21 @@ import { COLOR_SCHEMES, type ColorName } from './colors';
 const MIN_TEXT_CONTRAST = 4.5;
 
 const CONTENT_COLORS: ColorName[] = ['text', 'secondaryText', 'link', 'success', 'warning', 'error'];
-const BEZEL_COLORS: ColorName[] = ['bezelText', 'bezelSecondaryText', 'bezelSuccess', 'bezelWarning', 'bezelError'];
+const BEZEL_COLORS: ColorName[] = [
+  'headerText',
+  'headerSecondaryText',
+  'headerSuccess',
+  'headerWarning',
+  'headerError',
+];
 
 const TEXT_COLORS_BY_SURFACE = {
   background: [...CONTENT_COLORS, 'placeholder'],
   tile: [...CONTENT_COLORS, 'placeholder'],
   pressed: CONTENT_COLORS,
-  bezel: BEZEL_COLORS,
-  bezelKey: BEZEL_COLORS,
-  key: ['keyText'],
+  header: BEZEL_COLORS,
+  headerAccent: BEZEL_COLORS,
+  primary: ['primaryText'],
   readout: ['readoutText'],
 };
 

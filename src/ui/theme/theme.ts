@@ -1,4 +1,4 @@
-import { useColorScheme, type StyleSheet, type TextStyle } from 'react-native';
+import { useColorScheme, useWindowDimensions, type StyleSheet, type TextStyle } from 'react-native';
 
 import { COLOR_SCHEMES, type Colors } from './colors';
 
@@ -6,11 +6,21 @@ export type { ColorName, Colors } from './colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
-export const SIZES = { icon: 24, target: 48, primaryTarget: 56, cornerRadius: 3, keyEdge: 3, chamfer: 14 };
+export const SIZES = { icon: 24, target: 48, primaryTarget: 56, cornerRadius: 3, buttonEdge: 3, chamfer: 14 };
 
 export const FONT_FAMILIES = { semiBold: 'ChakraPetch_600SemiBold', bold: 'ChakraPetch_700Bold' };
 
 export const MAX_FONT_SCALE = 2;
+
+/** For text that does not scroll. It grows less than the content, as in the systems' own title bars. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
+
+/** Above this, two labels no longer fit side by side on a small phone. */
+const LARGE_FONT_SCALE = 1.15;
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}
 
 export const TEXT_STYLES = {
   readout: { fontFamily: FONT_FAMILIES.bold, fontSize: 32, lineHeight: 38, fontVariant: ['tabular-nums'] },

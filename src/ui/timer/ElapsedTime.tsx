@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SECOND_MS, type Timestamp } from '../../domain/time';
-import { MAX_HEADER_FONT_SCALE } from '../components/Header';
 import { Text } from '../components/Text';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { MAX_FIXED_FONT_SCALE } from '../theme/theme';
 
 function formatElapsedTime(elapsedMs: number): string {
   const secondCount = Math.floor(elapsedMs / SECOND_MS);
@@ -16,7 +16,7 @@ function formatElapsedTime(elapsedMs: number): string {
 export function ElapsedTime({ startedAt }: { startedAt: Timestamp }): ReactElement {
   const elapsedMs = useCurrentTime(SECOND_MS) - startedAt;
   return (
-    <Text role="timer" variant="title" color="readoutText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+    <Text role="timer" variant="title" color="readoutText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
       {elapsedMs < 0 ? '–:––:––' : formatElapsedTime(elapsedMs)}
     </Text>
   );

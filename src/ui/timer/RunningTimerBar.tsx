@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { MAX_HEADER_FONT_SCALE } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import { createStyleHook, SIZES, SPACING } from '../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SIZES, SPACING } from '../theme/theme';
 import { ElapsedTime } from './ElapsedTime';
 import { useTimerControl } from './useTimerControl';
 
 /** Wide enough for any time under ten hours, so that the task's name does not move with the digits. */
 const MIN_READOUT_WIDTH = 104;
 
-/** Shows the running timer on the bezel. It opens the timer's task, and stops the timer in one tap. */
+/** Shows the running timer in the header. It opens the timer's task, and stops the timer in one tap. */
 export function RunningTimerBar(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -33,20 +32,25 @@ export function RunningTimerBar(): ReactElement | null {
         style={({ pressed }) => [styles.timer, pressed && styles.pressed]}
       >
         <View style={styles.readout}>{isFocused && <ElapsedTime key={id} startedAt={startedAt} />}</View>
-        <Text variant="label" color="bezelText" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="label" color="headerText" numberOfLines={2} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('time:runningOn', { taskName })}
         </Text>
       </Pressable>
-      <IconButton variant="key" icon="stop" label={t('time:stopTimer')} onPress={() => switchTimer(null)} />
+      <IconButton variant="outlined" icon="stop" label={t('time:stopTimer')} onPress={() => switchTimer(null)} />
       {realEndDialog}
     </Row>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.bezelKey },
+  bar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.headerAccent,
+  },
   timer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.target },
-  pressed: { backgroundColor: colors.bezelKey },
+  pressed: { backgroundColor: colors.headerAccent },
   readout: {
     justifyContent: 'center',
     minWidth: MIN_READOUT_WIDTH,

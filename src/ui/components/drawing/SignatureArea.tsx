@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { Size } from '../../../domain/drawing/size';
 import type { Stroke } from '../../../domain/drawing/stroke';
-import { createStyleHook, SIZES, SPACING, useColors } from '../../theme/theme';
-import { MAX_HEADER_FONT_SCALE } from '../Header';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SIZES, SPACING, useColors } from '../../theme/theme';
 import { Text } from '../Text';
 import { DrawingSurface } from './DrawingSurface';
 
@@ -34,7 +33,7 @@ export function SignatureArea({ hint, strokes, setStrokes }: SignatureAreaProps)
       <Text
         variant="label"
         color="secondaryText"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={[styles.hint, { top: baselineY }]}
       >
         {hint}

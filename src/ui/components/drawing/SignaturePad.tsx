@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isSignatureDrawn, MAX_SIGNER_NAME_LENGTH, normalizeSignerName } from '../../../domain/drawing/signatureRules';
@@ -12,6 +11,7 @@ import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { IconButton } from '../IconButton';
+import { KeyboardAvoidingModal } from '../KeyboardAvoidingModal';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -100,41 +100,32 @@ export function SignaturePad({ title, onAccept, onCancel }: SignaturePadProps): 
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={requestCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
-        <Header
-          title={title}
-          leadingButton={<IconButton variant="bezel" icon="close" label={t('common:cancel')} onPress={requestCancel} />}
+    <KeyboardAvoidingModal accessibilityLabel={title} onClose={requestCancel} style={styles.screen}>
+      <Header
+        title={title}
+        leadingButton={<IconButton variant="header" icon="close" label={t('common:cancel')} onPress={requestCancel} />}
+      />
+      {!isLandscape && nameField}
+      <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
+        <SignatureArea
+          hint={t(isDrawn && signerName === null ? 'signing:refusals.signerNameMissing' : 'signing:pad.hint')}
+          strokes={strokes}
+          setStrokes={setStrokes}
         />
-        {!isLandscape && nameField}
-        <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
-          <SignatureArea
-            hint={t(isDrawn && signerName === null ? 'signing:refusals.signerNameMissing' : 'signing:pad.hint')}
-            strokes={strokes}
-            setStrokes={setStrokes}
-          />
-          {isLandscape && (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.sidebar}
-              contentContainerStyle={styles.sidebarContent}
-            >
-              {nameField}
-              {actions}
-            </ScrollView>
-          )}
-        </View>
-        <Toast showsErrorsOnly />
-        {!isLandscape && actions}
-      </KeyboardAvoidingView>
-    </Modal>
+        {isLandscape && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.sidebar}
+            contentContainerStyle={styles.sidebarContent}
+          >
+            {nameField}
+            {actions}
+          </ScrollView>
+        )}
+      </View>
+      <Toast showsErrorsOnly />
+      {!isLandscape && actions}
+    </KeyboardAvoidingModal>
   );
 }
 

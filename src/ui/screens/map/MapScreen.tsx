@@ -95,7 +95,7 @@ export function MapScreen(): ReactElement {
       headerButtons={
         canShowMap && (
           <IconButton
-            variant="bezel"
+            variant="header"
             icon={prefersList ? 'map-outline' : 'format-list-bulleted'}
             label={t(prefersList ? 'map:showMap' : 'map:showList')}
             onPress={() => setPrefersList(!prefersList)}

@@ -105,7 +105,12 @@ export function SiteMap({ mapProvider, sites, userPosition, onFailure }: SiteMap
       />
       {userPosition && (
         <View style={styles.positionButton}>
-          <IconButton variant="key" icon="crosshairs-gps" label={t('map:showPosition')} onPress={showSurroundings} />
+          <IconButton
+            variant="outlined"
+            icon="crosshairs-gps"
+            label={t('map:showPosition')}
+            onPress={showSurroundings}
+          />
         </View>
       )}
       {listedSites && (

@@ -14,7 +14,7 @@ interface SitePinProps {
 /** Pins keep their size with large text, because they would cover each other. The list has the same content. */
 export function SitePin({ label, isDone, isToday }: SitePinProps): ReactElement {
   const styles = useStyles();
-  const color = isToday ? 'readoutText' : 'bezelText';
+  const color = isToday ? 'readoutText' : 'headerText';
 
   return (
     <View style={[styles.pin, isToday && styles.today]}>
@@ -33,7 +33,7 @@ export function ClusterPin({ siteCount }: { siteCount: number }): ReactElement {
 
   return (
     <View style={[styles.pin, styles.cluster]}>
-      <Text variant="heading" color="bezelText" allowFontScaling={false}>
+      <Text variant="heading" color="headerText" allowFontScaling={false}>
         {siteCount}
       </Text>
     </View>
@@ -49,8 +49,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: SIZES.cornerRadius,
     borderWidth: 2,
-    borderColor: colors.bezelText,
-    backgroundColor: colors.bezel,
+    borderColor: colors.headerText,
+    backgroundColor: colors.header,
   },
   today: { borderColor: colors.readoutText, backgroundColor: colors.readout },
   cluster: { borderRadius: SIZES.target / 2 },

@@ -32,7 +32,6 @@ export function NoteTile({ note }: { note: WithSyncState<Note> }): ReactElement 
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAction(deleteNote, {
     onSuccess({ outcome }) {
-      setIsConfirming(false);
       if (outcome === 'alreadySynced') showToast(t('notes:delete.alreadySynced'), 'warning');
     },
   });
@@ -51,13 +50,11 @@ export function NoteTile({ note }: { note: WithSyncState<Note> }): ReactElement 
       </Row>
       {isConfirming && (
         <ConfirmDialog
-          isDestructive
           title={t('notes:delete.title')}
           message={t('notes:delete.message')}
           confirmLabel={t('common:delete')}
-          isBusy={deletion.isPending}
           onConfirm={() => deletion.run(note)}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Tile>

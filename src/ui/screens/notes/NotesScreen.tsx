@@ -7,6 +7,7 @@ import { listNotesAndMessages, type NoteOrMessage } from '../../../database/note
 import type { TaskId } from '../../../domain/task';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedSection } from '../../components/PagedSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -15,7 +16,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DocumentTile } from './DocumentTile';
 import { NoteDialog } from './NoteDialog';
 import { MessageTile, NoteTile } from './NoteTile';
-import { PagedSection } from './PagedSection';
 
 async function getNotesAndDocuments(
   database: Database,

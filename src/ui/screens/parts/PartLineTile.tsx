@@ -55,7 +55,7 @@ export function PartLineTile({ line, onEdit }: PartLineTileProps): ReactElement 
           <StatusLabel icon="water-boiler" color="text" label={t('parts:notBilled')} />
         )}
         <Row style={styles.buttons}>
-          <IconButton variant="key" icon="pencil-outline" label={t('parts:editLine', { name })} onPress={onEdit} />
+          <IconButton variant="outlined" icon="pencil-outline" label={t('parts:editLine', { name })} onPress={onEdit} />
           <RemovePartLineButton line={line} />
         </Row>
       </Row>

@@ -20,7 +20,7 @@ export function QuantityStepper({ line }: { line: PartLine }): ReactElement {
   return (
     <Row style={styles.stepper}>
       <IconButton
-        variant="key"
+        variant="outlined"
         icon="minus"
         label={t('parts:decrease', { name })}
         isDisabled={line.quantity <= 1}
@@ -28,7 +28,7 @@ export function QuantityStepper({ line }: { line: PartLine }): ReactElement {
       />
       <Readout isCompact value={formatNumber(line.quantity)} style={styles.quantity} />
       <IconButton
-        variant="key"
+        variant="outlined"
         icon="plus"
         label={t('parts:increase', { name })}
         isDisabled={line.quantity + 1 > MAX_QUANTITY}

@@ -10,26 +10,24 @@ import { useAction } from '../../hooks/useAction';
 export function RemovePartLineButton({ line }: { line: PartLine }): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const remove = useAction(removePartLine, { onSuccess: () => setIsConfirming(false) });
+  const remove = useAction(removePartLine);
   const name = getPartLineName(line);
 
   return (
     <>
       <IconButton
-        variant="key"
+        variant="outlined"
         icon="delete-outline"
         label={t('parts:removeLine', { name })}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog
-          isDestructive
           title={t('parts:removeQuestion')}
           message={name}
           confirmLabel={t('parts:remove')}
-          isBusy={remove.isPending}
           onConfirm={() => remove.run(line)}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -39,7 +39,7 @@ export function AddPhotoControls({
   return (
     <Row>
       <IconButton
-        variant="key"
+        variant="outlined"
         icon="image-plus"
         label={t('photos:import')}
         isDisabled={isBusy}

@@ -34,7 +34,7 @@ export function PenColorPicker({
           onPress={() => onChange(value)}
           style={({ pressed }) => [styles.swatch, { backgroundColor: value }, pressed && styles.pressed]}
         >
-          {value === color && <Icon name="check-bold" color="keyText" />}
+          {value === color && <Icon name="check-bold" color="primaryText" />}
         </Pressable>
       ))}
     </Row>
@@ -49,7 +49,7 @@ const useStyles = createStyleHook((colors) => ({
     height: SIZES.target,
     borderRadius: SIZES.cornerRadius,
     borderWidth: 1,
-    borderBottomWidth: SIZES.keyEdge,
+    borderBottomWidth: SIZES.buttonEdge,
     borderColor: colors.outline,
   },
   pressed: { borderBottomWidth: 1 },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { deletePhoto } from '../../../actions/deletePhoto';
 import type { Photo } from '../../../domain/photo';
@@ -12,14 +11,12 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/useToast';
+import { useHasLargeText } from '../../theme/theme';
 import { CaptionDialog } from './CaptionDialog';
 
-/** Above this, labelled buttons would take a second row from the photo. */
-const MAX_LABELLED_FONT_SCALE = 1.15;
-
+/** With large text, labelled buttons would take a second row from the photo. */
 function PhotoButton(props: { icon: IconName; label: string; onPress: () => void }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return fontScale > MAX_LABELLED_FONT_SCALE ? <IconButton variant="key" {...props} /> : <Button fillsRow {...props} />;
+  return useHasLargeText() ? <IconButton variant="outlined" {...props} /> : <Button fillsRow {...props} />;
 }
 
 export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
@@ -30,7 +27,6 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
   const closeDialog = (): void => setOpenDialog(null);
   const deletion = useAction(deletePhoto, {
     onSuccess({ outcome }) {
-      closeDialog();
       if (outcome === 'deleted') navigation.goBack();
       else showToast(t('photos:delete.alreadySynced'), 'warning');
     },
@@ -41,7 +37,7 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
     <Row wraps isJustified>
       {isOwnPhoto && photo.serverId === null && (
         <IconButton
-          variant="key"
+          variant="outlined"
           icon="delete-outline"
           label={t('photos:delete.button')}
           onPress={() => setOpenDialog('delete')}
@@ -62,13 +58,11 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactElement {
       {isOwnPhoto && openDialog === 'caption' && <CaptionDialog photo={photo} onClose={closeDialog} />}
       {openDialog === 'delete' && (
         <ConfirmDialog
-          isDestructive
           title={t('photos:delete.title')}
           message={t('photos:delete.message')}
           confirmLabel={t('common:delete')}
-          isBusy={deletion.isPending}
           onConfirm={() => deletion.run(photo)}
-          onCancel={closeDialog}
+          onClose={closeDialog}
         />
       )}
     </Row>

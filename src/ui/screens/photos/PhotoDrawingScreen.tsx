@@ -56,7 +56,7 @@ export function PhotoDrawingScreen({ route, navigation }: ScreenProps<'PhotoDraw
           <Row isJustified>
             <PenColorPicker color={color} onChange={setColor} />
             <IconButton
-              variant="key"
+              variant="outlined"
               icon="undo"
               label={t('photos:drawing.undo')}
               isDisabled={strokes.length === 0}

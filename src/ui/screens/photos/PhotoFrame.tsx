@@ -49,6 +49,6 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.keyText,
+    backgroundColor: colors.photoBackground,
   },
 }));

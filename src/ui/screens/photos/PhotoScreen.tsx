@@ -48,14 +48,14 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
       headerButtons={
         <>
           <IconButton
-            variant="bezel"
+            variant="header"
             icon="chevron-left"
             label={t('photos:previous')}
             isDisabled={!previousPhoto}
             onPress={() => showPhoto(previousPhoto)}
           />
           <IconButton
-            variant="bezel"
+            variant="header"
             icon="chevron-right"
             label={t('photos:next')}
             isDisabled={!nextPhoto}

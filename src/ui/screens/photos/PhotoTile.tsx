@@ -26,7 +26,7 @@ export function PhotoTile({ photo, onPress }: { photo: Photo; onPress: () => voi
         ) : (
           <Icon name="image-off-outline" color="secondaryText" size={32} />
         )}
-        <Text variant="overline" color="bezelText" style={styles.tag}>
+        <Text variant="overline" color="headerText" style={styles.tag}>
           {photo.origin === 'phone' ? t(`photos:tags.${photo.kind}`) : t('photos:fromServer')}
         </Text>
       </View>
@@ -52,7 +52,7 @@ const useStyles = createStyleHook((colors) => ({
     left: 0,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
-    backgroundColor: colors.bezel,
+    backgroundColor: colors.header,
   },
   texts: { gap: SPACING.xs, padding: SPACING.sm },
 }));

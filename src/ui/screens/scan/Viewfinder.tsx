@@ -31,7 +31,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }): Reac
       <View style={styles.target} />
       <View style={styles.torch}>
         <IconButton
-          variant="key"
+          variant="outlined"
           icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
           label={t(isTorchOn ? 'parts:scan.torchOff' : 'parts:scan.torchOn')}
           onPress={() => setIsTorchOn(!isTorchOn)}
@@ -47,14 +47,14 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: SIZES.cornerRadius,
-    backgroundColor: colors.bezel,
+    backgroundColor: colors.header,
   },
   target: {
     width: '60%',
     height: '60%',
     borderWidth: 2,
     borderRadius: SIZES.cornerRadius,
-    borderColor: colors.bezelText,
+    borderColor: colors.headerText,
     pointerEvents: 'none',
   },
   torch: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },

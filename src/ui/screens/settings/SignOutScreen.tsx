@@ -76,13 +76,11 @@ export function SignOutScreen(): ReactElement {
       </QueryView>
       {isConfirming && (
         <ConfirmDialog
-          isDestructive
           title={t('settings:signOut.confirmTitle')}
           message={t('settings:signOut.confirmMessage')}
           confirmLabel={t('settings:signOut.confirm')}
-          isBusy={signOutAction.isPending}
           onConfirm={signOutAction.run}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_HEADER_FONT_SCALE } from '../../components/Header';
 import { ReadoutFrame } from '../../components/Readout';
 import { Text } from '../../components/Text';
-import { createStyleHook, SPACING } from '../../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SPACING } from '../../theme/theme';
 
 const SIGNAL_BAR_HEIGHTS = [12, 20, 28, 36];
 
@@ -20,7 +19,7 @@ export function SignInBanner(): ReactElement {
           <View key={height} style={[styles.bar, { height }]} />
         ))}
       </View>
-      <Text variant="heading" color="readoutText" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      <Text variant="heading" color="readoutText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {t('account:tagline')}
       </Text>
     </ReadoutFrame>
@@ -30,5 +29,5 @@ export function SignInBanner(): ReactElement {
 const useStyles = createStyleHook((colors) => ({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   meter: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  bar: { width: 8, borderBottomWidth: 3, borderColor: colors.readoutText, backgroundColor: colors.readoutUnlit },
+  bar: { width: 8, borderBottomWidth: 3, borderColor: colors.readoutText, backgroundColor: colors.readoutTrack },
 }));

@@ -14,7 +14,6 @@ export function UnlockButton({ taskId }: { taskId: TaskId }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const unlock = useAction(unlockWorksheet, {
     onSuccess({ outcome }) {
-      setIsConfirming(false);
       if (outcome === 'taskDone') showToast(t('signing:unlock.taskDone'), 'warning');
     },
   });
@@ -24,17 +23,16 @@ export function UnlockButton({ taskId }: { taskId: TaskId }): ReactElement {
       <Button
         icon="lock-open-variant-outline"
         label={t('signing:unlock.button')}
+        isBusy={unlock.isPending}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog
-          isDestructive
           title={t('signing:unlock.title')}
           message={t('signing:unlock.message')}
           confirmLabel={t('signing:unlock.confirm')}
-          isBusy={unlock.isPending}
           onConfirm={() => unlock.run(taskId)}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -36,7 +36,7 @@ export function WorkReview({ work, onSign }: { work: TaskWork; onSign: (summary:
       onPress={() => navigation.navigate('Worksheet', { taskId, highlightMissing: true }, { pop: true })}
     />
   ) : (
-    <Button variant="primary" icon="draw-pen" label={t('signing:sign')} onPress={() => onSign(summary)} />
+    <Button variant="primary" icon="draw" label={t('signing:sign')} onPress={() => onSign(summary)} />
   );
 
   return (

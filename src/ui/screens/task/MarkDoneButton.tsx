@@ -27,7 +27,6 @@ export function MarkDoneButton({ details, hasTime }: { details: TaskDetails; has
   const needsConfirmation = !hasTime && listCompletionBlockers(details.worksheet).length === 0;
 
   function markDone(): void {
-    setIsConfirming(false);
     setRealEndRequest(null);
     void action.run(taskId);
   }
@@ -67,8 +66,9 @@ export function MarkDoneButton({ details, hasTime }: { details: TaskDetails; has
           title={t('task:noTime.title')}
           message={t('task:noTime.message')}
           confirmLabel={t('task:noTime.confirm')}
+          confirmVariant="primary"
           onConfirm={markDone}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
       {realEndRequest && (

@@ -41,7 +41,7 @@ export function TaskOverview({ details: { task, summary } }: { details: TaskDeta
         )}
         {editableFields.includes('description') && (
           <IconButton
-            variant="key"
+            variant="outlined"
             icon="pencil-outline"
             label={t('task:editDescription')}
             onPress={() => navigation.navigate('Description', { taskId: task.id })}

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TaskDetails } from '../../../database/taskDetails';
 import type { TaskId } from '../../../domain/task';
@@ -13,10 +13,7 @@ import { ReadoutFrame } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
-import { SPACING } from '../../theme/theme';
-
-/** Above this, a tool's name no longer fits into half the width of a small phone. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+import { SPACING, useHasLargeText } from '../../theme/theme';
 
 function describeWorksheet({ worksheetId, template, progress }: WorksheetState, t: TFunction): string {
   if (worksheetId === null) return t('task:tool.noWorksheet');
@@ -70,7 +67,7 @@ export function TaskTools({ details: { task, worksheet, counts } }: { details: T
     { routeName: 'Time', icon: 'timer-edit-outline', stateText: t('task:tool.timeHint') },
     {
       routeName: 'SignOff',
-      icon: 'draw-pen',
+      icon: 'draw',
       stateText: describeSignature(worksheet, t),
       hasContent: worksheet.isLocked,
     },
@@ -95,14 +92,14 @@ interface Tool {
 function ToolTile({ routeName, icon, stateText, hasContent, taskId }: Tool & { taskId: TaskId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const name = t(`task:tool.name.${routeName}`);
   return (
     <Tile
       hasChamfer
       accessibilityLabel={`${name}, ${stateText}`}
       onPress={() => navigation.navigate(routeName, { taskId })}
-      style={[styles.tool, { flexBasis: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%' }]}
+      style={[styles.tool, { flexBasis: hasLargeText ? '100%' : '40%' }]}
     >
       <Row>
         <Icon name={icon} />

@@ -35,10 +35,10 @@ export function CurrentTaskCard({ task, shownDate }: { task: TaskSummary; shownD
         style={({ pressed }) => pressed && styles.pressed}
       >
         <Row wraps isJustified style={styles.titleBar}>
-          <Text variant="heading" color="bezelText">
+          <Text variant="heading" color="headerText">
             {formatTaskSchedule(task, shownDate)}
           </Text>
-          <Text variant="overline" color="bezelSecondaryText">
+          <Text variant="overline" color="headerSecondaryText">
             {t(task.isTimerRunning ? 'today:now' : 'today:next')}
           </Text>
         </Row>
@@ -76,7 +76,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.sm,
     alignContent: 'center',
-    backgroundColor: colors.bezelKey,
+    backgroundColor: colors.headerAccent,
   },
   body: { padding: SPACING.md },
   texts: { flex: 1, gap: SPACING.sm },

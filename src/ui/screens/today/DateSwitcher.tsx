@@ -6,11 +6,10 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { countTasksByDate } from '../../../database/dayPlans';
 import { addLocalDays } from '../../../domain/localDate';
 import type { LocalDate } from '../../../domain/time';
-import { MAX_HEADER_FONT_SCALE } from '../../components/Header';
 import { Text } from '../../components/Text';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createStyleHook, SIZES, SPACING } from '../../theme/theme';
+import { createStyleHook, MAX_FIXED_FONT_SCALE, SIZES, SPACING } from '../../theme/theme';
 
 /** Yesterday to seven days ahead. */
 const DAY_OFFSETS = range(-1, 8);
@@ -57,15 +56,11 @@ export function DateSwitcher({ today, selectedDate, onSelect }: DateSwitcherProp
               <Text
                 variant="label"
                 color={isSelected ? 'tile' : 'secondaryText'}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               >
                 {weekday}
               </Text>
-              <Text
-                variant="heading"
-                color={isSelected ? 'tile' : 'text'}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              >
+              <Text variant="heading" color={isSelected ? 'tile' : 'text'} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
                 {dayOfMonth}
               </Text>
               <View style={styles.marks}>

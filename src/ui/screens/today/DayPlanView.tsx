@@ -6,11 +6,11 @@ import type { DayPlan } from '../../../domain/dayPlan';
 import type { TaskSummary } from '../../../domain/taskSummary';
 import type { LocalDate } from '../../../domain/time';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedSection } from '../../components/PagedSection';
 import { TaskCard } from '../../task/TaskCard';
 import { CurrentTaskCard } from './CurrentTaskCard';
 import { DayReadout } from './DayReadout';
-import { RouteStop } from './RouteStop';
-import { TaskSection } from './TaskSection';
+import { TimelineItem } from './TimelineItem';
 
 interface DayPlanViewProps {
   plan: DayPlan;
@@ -47,19 +47,25 @@ export function DayPlanView({ plan, date, currentTask, onCurrentTaskLayout }: Da
       {plan.scheduled.map((task, index) =>
         renderRow(
           task,
-          <RouteStop
+          <TimelineItem
             task={task}
-            stopNumber={index + 1}
+            itemNumber={index + 1}
             isCurrent={task === currentTask}
             isLast={index === plan.scheduled.length - 1}
           >
             {renderCard(task)}
-          </RouteStop>,
+          </TimelineItem>,
         ),
       )}
-      <TaskSection title={t('today:overdue')} tasks={plan.overdue} renderTask={renderRow} />
-      <TaskSection title={t('today:unscheduled')} tasks={plan.unscheduled} renderTask={renderRow} />
-      <TaskSection title={t('today:removed')} tasks={plan.removed} renderTask={renderRow} />
+      <PagedSection title={t('today:overdue')} items={plan.overdue}>
+        {renderRow}
+      </PagedSection>
+      <PagedSection title={t('today:unscheduled')} items={plan.unscheduled}>
+        {renderRow}
+      </PagedSection>
+      <PagedSection title={t('today:removed')} items={plan.removed}>
+        {renderRow}
+      </PagedSection>
     </>
   );
 }

@@ -49,19 +49,19 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
       headerButtons={
         <>
           <IconButton
-            variant="bezel"
+            variant="header"
             icon="magnify"
             label={t('common:search')}
             onPress={() => navigation.navigate('Search')}
           />
           <IconButton
-            variant="bezel"
+            variant="header"
             icon="map-outline"
-            label={t('today:map')}
+            label={t('map:title')}
             onPress={() => navigation.navigate('Map')}
           />
           <IconButton
-            variant="bezel"
+            variant="header"
             icon="cog-outline"
             label={t('settings:title')}
             onPress={() => navigation.navigate('Settings')}

@@ -26,11 +26,7 @@ export function TableRow({ answer: table, reference, highlightsMissing, row, row
   const deleteLabel = t('worksheet:table.deleteRow', { number: rowNumber });
   const canDelete = !table.isReadonly && !table.field.forbiddenRowOperations?.includes('delete');
   const isEmpty = row.cells.every((cell) => cell.isEmpty);
-
-  function deleteRow(): void {
-    setIsConfirming(false);
-    void deletion.run(reference, row.id);
-  }
+  const deleteRow = (): void => void deletion.run(reference, row.id);
 
   return (
     <Tile style={styles.tile}>
@@ -40,7 +36,7 @@ export function TableRow({ answer: table, reference, highlightsMissing, row, row
         </Text>
         {canDelete && (
           <IconButton
-            icon="trash-can-outline"
+            icon="delete-outline"
             label={deleteLabel}
             onPress={isEmpty ? deleteRow : () => setIsConfirming(true)}
           />
@@ -56,12 +52,11 @@ export function TableRow({ answer: table, reference, highlightsMissing, row, row
       ))}
       {isConfirming && (
         <ConfirmDialog
-          isDestructive
           title={deleteLabel}
           message={t('worksheet:table.deleteMessage')}
           confirmLabel={t('common:delete')}
           onConfirm={deleteRow}
-          onCancel={() => setIsConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Tile>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TaskId } from '../../../domain/task';
 import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
@@ -9,13 +9,11 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Readout } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { StatusLabel } from '../../components/StatusLabel';
+import { useHasLargeText } from '../../theme/theme';
 import { UnlockButton } from '../signOff/UnlockButton';
 
 /** A sheet with fewer questions fits on one screen, and shows no progress. */
 const MIN_QUESTION_COUNT = 5;
-
-/** With larger text the readout would take a line of its own, so only its bar is shown. */
-const MAX_READOUT_FONT_SCALE = 1.3;
 
 interface WorksheetActionsProps {
   taskId: TaskId;
@@ -25,7 +23,7 @@ interface WorksheetActionsProps {
 
 export function WorksheetActions({ taskId, state, onSign }: WorksheetActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   if (state.isLocked) {
     return (
       <Row wraps isJustified>
@@ -46,7 +44,7 @@ export function WorksheetActions({ taskId, state, onSign }: WorksheetActionsProp
       label={t('worksheet:progress', state.progress)}
     />
   );
-  if (fontScale > MAX_READOUT_FONT_SCALE) {
+  if (hasLargeText) {
     return (
       <>
         {progressBar}

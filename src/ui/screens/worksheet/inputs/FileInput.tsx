@@ -32,11 +32,6 @@ export function FileInput({
     else showToast(t('worksheet:errors.tooLarge', { limit: formatByteCount(MAX_ANSWER_FILE_BYTES) }), 'error');
   }
 
-  function removeFile(): void {
-    setIsConfirmingRemoval(false);
-    draft.changeInput({ value: null });
-  }
-
   if (!isStoredFile(draft.value)) {
     const sourceProps = { fieldLabel: field.label, onPick: addFile };
     return (
@@ -52,19 +47,18 @@ export function FileInput({
       <AnswerFile taskId={taskId} field={field} file={draft.value} />
       <FieldButton
         variant="plain"
-        icon="trash-can-outline"
+        icon="delete-outline"
         label={t('worksheet:file.remove')}
         fieldLabel={field.label}
         onPress={() => setIsConfirmingRemoval(true)}
       />
       {isConfirmingRemoval && (
         <ConfirmDialog
-          isDestructive
           title={t('worksheet:file.removeTitle')}
           message={t('worksheet:file.removeMessage', { label: field.label })}
           confirmLabel={t('worksheet:file.remove')}
-          onConfirm={removeFile}
-          onCancel={() => setIsConfirmingRemoval(false)}
+          onConfirm={() => draft.changeInput({ value: null })}
+          onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
     </FieldFrame>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { formatAnswerText, parseAnswerText } from '../../../../domain/worksheet/answerText';
 import type { Widget } from '../../../../domain/worksheet/template';
-import { DecimalField } from '../../../components/DecimalField';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { useServices } from '../../../hooks/useServices';
 import type { AnswerInputProps } from '../AnswerProps';
@@ -14,6 +13,9 @@ const WIDGET_PROPS: Partial<Record<Widget, TextInputProps>> = {
   phone: { keyboardType: 'phone-pad' },
   url: { keyboardType: 'url', autoCapitalize: 'none' },
 };
+
+/** The number pads of iOS have no minus. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function KeyboardInput({ answer: { field }, draft, fieldProps }: AnswerInputProps): ReactElement {
   const { t } = useTranslation();
@@ -28,24 +30,21 @@ export function KeyboardInput({ answer: { field }, draft, fieldProps }: AnswerIn
     onBlur: draft.endTyping,
   };
 
-  switch (type) {
-    case 'text':
-      // A short text is mostly a serial number or a model name, which autocorrection would corrupt.
-      return <TextField {...inputProps} autoCorrect={false} {...(widget && WIDGET_PROPS[widget])} />;
-    case 'multiline':
-    case 'html':
-      return <TextField {...inputProps} multiline scrollEnabled={false} />;
-    case 'duration':
+  if (type === 'multiline' || type === 'html') return <TextField {...inputProps} multiline scrollEnabled={false} />;
+
+  function getTypeProps(): Partial<TextFieldProps> | undefined {
+    if (type === 'text') return widget && WIDGET_PROPS[widget];
+    if (type === 'duration') {
       // No number pad has a colon.
-      return (
-        <DecimalField
-          {...inputProps}
-          keyboardType="numbers-and-punctuation"
-          placeholder={placeholder ?? '0:00'}
-          unit={unit ?? t('common:hourUnit')}
-        />
-      );
-    default:
-      return <DecimalField {...inputProps} isSigned unit={widget === 'percentage' ? '%' : unit} />;
+      return {
+        keyboardType: 'numbers-and-punctuation',
+        placeholder: placeholder ?? '0:00',
+        unit: unit ?? t('common:hourUnit'),
+      };
+    }
+    return { keyboardType: SIGNED_KEYBOARD_TYPE, unit: widget === 'percentage' ? '%' : unit };
   }
+
+  // A single line is mostly a number, a serial number or a model name, which autocorrection would corrupt.
+  return <TextField {...inputProps} autoCorrect={false} returnKeyType="done" {...getTypeProps()} />;
 }

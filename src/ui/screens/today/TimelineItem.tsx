@@ -8,26 +8,26 @@ import { createStyleHook, SIZES, SPACING } from '../../theme/theme';
 
 const MARKER_SIZE = 28;
 
-interface RouteStopProps {
+interface TimelineItemProps {
   task: TaskSummary;
-  stopNumber: number;
+  itemNumber: number;
   isCurrent: boolean;
   isLast: boolean;
   children: ReactNode;
 }
 
 /** Puts a card on the timeline, beside a numbered marker and the line to the next one. */
-export function RouteStop({ task, stopNumber, isCurrent, isLast, children }: RouteStopProps): ReactElement {
+export function TimelineItem({ task, itemNumber, isCurrent, isLast, children }: TimelineItemProps): ReactElement {
   const styles = useStyles();
   const isDone = task.status === 'done';
   const markerColor = isCurrent || isDone ? 'tile' : 'text';
   return (
-    <View style={styles.stop}>
+    <View style={styles.item}>
       <View aria-hidden style={styles.timeline}>
         <View style={[styles.marker, isCurrent && styles.current, isDone && styles.done]}>
           {task.status === 'open' ? (
             <Text variant="fieldLabel" color={markerColor} maxFontSizeMultiplier={1}>
-              {stopNumber}
+              {itemNumber}
             </Text>
           ) : (
             <Icon name={isDone ? 'check-bold' : 'close'} color={markerColor} size={18} />
@@ -41,7 +41,7 @@ export function RouteStop({ task, stopNumber, isCurrent, isLast, children }: Rou
 }
 
 const useStyles = createStyleHook((colors) => ({
-  stop: { flexDirection: 'row', gap: SPACING.sm },
+  item: { flexDirection: 'row', gap: SPACING.sm },
   timeline: { alignItems: 'center', paddingTop: SPACING.sm },
   marker: {
     alignItems: 'center',
@@ -54,7 +54,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   current: { borderColor: colors.text, backgroundColor: colors.text },
   done: { borderColor: colors.success, backgroundColor: colors.success },
-  // The negative margin spans the gap between two stops and the padding above the next marker.
+  // The negative margin spans the gap between two items and the padding above the next marker.
   line: { flex: 1, width: 2, marginBottom: -SPACING.md - SPACING.sm, backgroundColor: colors.outline },
   card: { flex: 1 },
 }));

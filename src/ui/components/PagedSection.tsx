@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { SectionHeading } from '../../components/SectionHeading';
+import { Button } from './Button';
+import { SectionHeading } from './SectionHeading';
 
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 20;
@@ -21,11 +21,11 @@ export function PagedSection<Item>({ title, items, children }: PagedSectionProps
   return (
     <>
       <SectionHeading title={title} />
-      {items.slice(0, visibleCount).map(children)}
+      {items.slice(0, visibleCount).map((item) => children(item))}
       {items.length > visibleCount && (
         <Button
           icon="chevron-down"
-          label={t('notes:showMore', { hiddenCount: items.length - visibleCount })}
+          label={t('common:showMore', { hiddenCount: items.length - visibleCount })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
