@@ -7,6 +7,7 @@ import { editRecord } from '../database/outbox/editRecord';
 import { findSignature, insertSignature } from '../database/signatures';
 import { getTaskWork } from '../database/taskWork';
 import { startWorksheet } from '../database/worksheets';
+import { listCompletionBlockers, type CompletionBlocker } from '../domain/completionBlockers';
 import { normalizeSignerName } from '../domain/drawing/signatureRules';
 import { RECORD_FIELDS } from '../domain/recordFields';
 import { createTaskReport } from '../domain/report/createTaskReport';
@@ -29,7 +30,7 @@ export interface SigningRequest {
   reviewedSummary?: WorkSummary;
 }
 
-export type SigningBlocker = 'alreadySigned' | 'worksheetNotDownloaded' | 'answersMissing';
+export type SigningBlocker = 'alreadySigned' | Exclude<CompletionBlocker, 'signatureMissing'>;
 
 export interface SigningResult {
   outcome: 'signed' | SigningBlocker | 'signerNameMissing' | 'summaryChanged';
@@ -38,8 +39,7 @@ export interface SigningResult {
 /** A signed worksheet no longer blocks completion, so signing has to check the required answers. */
 export function findSigningBlocker(worksheet: WorksheetState): SigningBlocker | null {
   if (worksheet.isLocked) return 'alreadySigned';
-  if (worksheet.worksheetId !== null && !worksheet.template) return 'worksheetNotDownloaded';
-  return worksheet.missingFields.length > 0 ? 'answersMissing' : null;
+  return listCompletionBlockers(worksheet).find((blocker) => blocker !== 'signatureMissing') ?? null;
 }
 
 /** Stores the customer's signature with a snapshot of the work and its service report, and locks the worksheet. */

@@ -4,7 +4,7 @@ import type { Database } from './Database';
 import { decodeJson } from './tables/columnTypes';
 import type { CustomerRow, TaskRow } from './tables/pulledTables';
 
-export function decodeTask(row: TaskRow): Task {
+function decodeTask(row: TaskRow): Task {
   return { ...row, stage: decodeJson(row.stage), signature: decodeJson(row.signature) };
 }
 

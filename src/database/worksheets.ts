@@ -15,7 +15,7 @@ export async function findWorksheet(database: Database, worksheetId: string): Pr
 }
 
 /** Lists the one2many rows of every worksheet of a task in creation order, tombstones included. */
-export async function listWorksheetRows(database: Database, taskId: string): Promise<WorksheetRow[]> {
+export async function listWorksheetRows(database: Database, taskId: TaskId): Promise<WorksheetRow[]> {
   const rows = await database
     .selectFrom('worksheetRow')
     .selectAll()

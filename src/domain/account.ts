@@ -35,7 +35,7 @@ export interface ProbedField {
 
 /** What a probe of the server found. */
 export interface ServerProfile {
-  /** The model that holds the jobs. */
+  /** The model that holds the tasks. */
   taskModel: string;
   editableTaskFields: EditableTaskField[];
   /** Whether part lines can go to the task's sales order. */

@@ -5,8 +5,8 @@ import type { Task, TaskId } from './task';
 import { getRelativeDayRange, isPlannedWithin } from './taskWindow';
 import type { Timestamp } from './time';
 
-export const MAX_DOWNLOAD_FILE_BYTES = 20_000_000;
-export const DOWNLOAD_BUDGET_BYTES = 200_000_000;
+const MAX_DOWNLOAD_FILE_BYTES = 20_000_000;
+const DOWNLOAD_BUDGET_BYTES = 200_000_000;
 
 /** Lists the tasks whose files are downloaded, most urgent first: the open ones, and those done since yesterday. */
 export function listDownloadTasks(tasks: Task[], now: Timestamp): Task[] {

@@ -2,7 +2,8 @@ import { createFormatter } from './createFormatter';
 import type { FieldDefinition, FieldValue } from './field';
 import { convertHtmlToText } from './html/convertHtmlToText';
 import { formatDecimal } from './parseDecimal';
-import type { Translate } from './translate';
+import { isStoredFile } from './storedFile';
+import type { Localization } from './translate';
 import type { TemplateField } from './worksheet/template';
 
 type FormattedField = FieldDefinition & Pick<TemplateField, 'widget' | 'unit'>;
@@ -11,12 +12,13 @@ type FormattedField = FieldDefinition & Pick<TemplateField, 'widget' | 'unit'>;
 export function formatFieldValue(
   field: FormattedField,
   value: FieldValue,
-  { locale, translate }: { locale: string; translate: Translate },
+  { locale, translate }: Localization,
 ): string {
   if (field.type === 'boolean') return translate(value ? 'worksheet:yes' : 'worksheet:no');
   if (value === null || typeof value === 'boolean') return '';
   if (Array.isArray(value)) return value.map((choice) => choice.name).join(', ');
-  if (typeof value === 'object') return 'checksum' in value ? (value.signerName ?? value.fileName) : value.name;
+  if (isStoredFile(value)) return value.signerName ?? value.fileName;
+  if (typeof value === 'object') return value.name;
   if (field.type === 'selection') return field.options?.find(({ id }) => id === value)?.name ?? String(value);
   if (typeof value === 'number') return formatNumericValue(field, value, locale);
   if (field.type === 'date') return createFormatter(locale).formatDate(value);

@@ -19,7 +19,7 @@ function findConnectionState({ isRunning, interruption }: SyncStatus): SyncBadge
   return reason === 'cancelled' || reason === 'serverBusy' || reason === 'failed' ? 'unfinished' : reason;
 }
 
-/** Lists what the sync badge says, most urgent first. It says `synced` only when nothing else applies. */
+/** Lists the states of the sync badge, most urgent first. It is `synced` only when no other state applies. */
 export function listSyncBadgeStates(status: SyncStatus, counts: OutboxCounts): [SyncBadgeState, ...SyncBadgeState[]] {
   const [firstState = 'synced', ...otherStates] = compact<SyncBadgeState | false | null>([
     counts.conflict > 0 && 'conflict',

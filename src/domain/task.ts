@@ -2,12 +2,12 @@ import type { Choice } from './field';
 import type { StoredFile } from './storedFile';
 import type { Timestamp } from './time';
 
-/** `<model>,<record id>`. It includes the model because an Odoo upgrade can move jobs to another one. */
+/** `<model>,<record id>`. It includes the model because an Odoo upgrade can move tasks to another one. */
 export type TaskId = string;
 
 export type TaskStatus = 'open' | 'done' | 'cancelled';
 
-/** `migrated`: the server no longer keeps its jobs in the task's model. */
+/** `migrated`: the server no longer keeps its tasks in this task's model. */
 export type RemovalReason = 'reassigned' | 'archived' | 'deleted' | 'migrated';
 
 export interface Stage extends Choice {

@@ -1,5 +1,6 @@
 import { addLocalDays, getDayRange, getLocalDate } from './localDate';
 import type { Task } from './task';
+import { findPlannedRange } from './taskSummary';
 import type { TimeRange, Timestamp } from './time';
 
 const PAST_DAY_COUNT = 30;
@@ -20,6 +21,6 @@ export function getTaskWindow(now: Timestamp): TimeRange {
 
 /** Returns `false` for a task without a date. */
 export function isPlannedWithin(task: Pick<Task, 'plannedStart' | 'plannedEnd'>, range: TimeRange): boolean {
-  const start = task.plannedStart ?? task.plannedEnd;
-  return start !== null && start < range.end && (task.plannedEnd ?? start) >= range.start;
+  const plannedRange = findPlannedRange(task);
+  return plannedRange !== null && plannedRange.start < range.end && plannedRange.end >= range.start;
 }

@@ -22,11 +22,12 @@ export function extendLastStroke(strokes: Stroke[], point: Point): Stroke[] {
 
 /** Returns the bounding box of `strokes`, which must contain a point. */
 export function getStrokeBounds(strokes: Stroke[]): Bounds {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of strokes.flatMap((stroke) => stroke.points)) {
-    [left, top, right, bottom] = [Math.min(left, x), Math.min(top, y), Math.max(right, x), Math.max(bottom, y)];
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  const points = strokes.flatMap((stroke) => stroke.points);
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
 /** Returns SVG path data that rounds each corner with a quadratic curve. One point gives a dot. */

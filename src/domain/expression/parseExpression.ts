@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { parse, type ExprNode } from 'py-ast';
 
-export const MAX_EXPRESSION_LENGTH = 2000;
+const MAX_EXPRESSION_LENGTH = 2000;
 
 export type SyntaxNode<Type extends ExprNode['nodeType']> = Extract<ExprNode, { nodeType: Type }>;
 

@@ -1,8 +1,8 @@
 import type { Document } from 'domhandler';
 import { parseDocument, Parser } from 'htmlparser2';
 
-export const MAX_HTML_LENGTH = 1_000_000;
-export const MAX_HTML_DEPTH = 64;
+const MAX_HTML_LENGTH = 1_000_000;
+const MAX_HTML_DEPTH = 64;
 
 /** HTML past these limits is neither rendered nor edited: recursion over its tree could exhaust the stack. */
 export function isHtmlWithinLimits(html: string): boolean {

@@ -5,11 +5,12 @@ import { formatFieldValue } from '../formatFieldValue';
 import { isPhoto } from '../photo';
 import { parseTaskId } from '../task';
 import type { Timestamp } from '../time';
+import type { Localization } from '../translate';
 import { createTaskReport, type TaskReport } from './createTaskReport';
 import { summarizeAnswers } from './summarizeAnswers';
 import { summarizeWork } from './summarizeWork';
 import type { ExportedWork } from './taskWork';
-import type { Localization, SummaryLine } from './workSummary';
+import type { SummaryLine } from './workSummary';
 
 /** Returns everything that the office needs to enter a task's work by hand. */
 export function createExportReport(work: ExportedWork, exportedAt: Timestamp, localization: Localization): TaskReport {

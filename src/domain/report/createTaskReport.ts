@@ -2,8 +2,9 @@ import type { Attachment } from '../attachment';
 import { createFormatter } from '../createFormatter';
 import { PHOTO_TAGS } from '../photo';
 import type { StoredFile } from '../storedFile';
+import type { Localization } from '../translate';
 import type { Signature } from '../worksheet/worksheet';
-import type { Localization, WorkSummary } from './workSummary';
+import type { WorkSummary } from './workSummary';
 
 export interface ReportPhoto {
   file: StoredFile;

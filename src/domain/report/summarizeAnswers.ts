@@ -1,8 +1,9 @@
 import { formatFieldValue } from '../formatFieldValue';
 import { isStoredFile } from '../storedFile';
+import type { Localization } from '../translate';
 import type { Answer } from '../worksheet/evaluateField';
 import { listVisibleAnswers, type WorksheetState } from '../worksheet/worksheetState';
-import type { Localization, SummaryLine, SummarySection } from './workSummary';
+import type { SummaryLine, SummarySection } from './workSummary';
 
 /** Groups the visible answers by section, in view order. A section without a title takes the template's name. */
 export function summarizeAnswers(worksheet: WorksheetState, localization: Localization): SummarySection[] {

@@ -5,9 +5,10 @@ import { formatAddress } from '../formatAddress';
 import { formatTrackingNumbers, getPartLineName, type PartLine } from '../partLine';
 import type { Timestamp } from '../time';
 import { convertToHours, sumHours, type TimeEntry } from '../timeEntry';
+import type { Localization } from '../translate';
 import { summarizeAnswers } from './summarizeAnswers';
 import type { TaskWork } from './taskWork';
-import type { Localization, SummaryLine, WorkSummary } from './workSummary';
+import type { SummaryLine, WorkSummary } from './workSummary';
 
 export function summarizeWork(work: TaskWork, preparedAt: Timestamp, localization: Localization): WorkSummary {
   const { translate } = localization;

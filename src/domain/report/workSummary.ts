@@ -1,11 +1,5 @@
 import type { StoredFile } from '../storedFile';
 import type { Timestamp } from '../time';
-import type { Translate } from '../translate';
-
-export interface Localization {
-  locale: string;
-  translate: Translate;
-}
 
 export interface SummaryLine {
   label: string;

@@ -2,7 +2,7 @@ import { evaluateField, type Answer, type AnswerRecord } from './evaluateField';
 import { evaluateModifier } from './evaluateModifier';
 import type { StaticText, TemplateSection } from './template';
 
-/** One line of the job sheet. Its `id` is unique, and stays the same when other items appear or disappear. */
+/** One item of a rendered worksheet. Its `id` is unique, and stays the same when other items appear or disappear. */
 export type WorksheetItem = { id: string } & (
   | { kind: 'heading'; title: string | null; parentTitles: string[]; isAdded: boolean }
   | { kind: 'text'; text: string; isWarning: boolean }

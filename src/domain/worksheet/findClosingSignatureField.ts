@@ -5,7 +5,7 @@ import type { TemplateField } from './template';
 
 type SignatureAnswer = Pick<SectionAnswer, 'field' | 'sectionTitle'>;
 
-// Odoo does not mark whose signature a field holds, so the words of its name and its labels have to tell.
+// Odoo does not mark whose signature a field holds, so the signer is inferred from its name and its labels.
 
 const CUSTOMER_PATTERN =
   /\b(cust\b|customer|client|owner|homeowner|tenant|occupant|proprietaire|locataire|kund|auftraggeber|betreiber|eigentumer|mieter|propietario|inquilino|klant)/;

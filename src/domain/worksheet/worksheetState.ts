@@ -48,8 +48,8 @@ export function evaluateWorksheet(data: WorksheetData, now: Timestamp): Workshee
   const items = closingSignatureField ? evaluatedItems : requireOneSignature(evaluatedItems, signatures);
 
   const answers = listEditableAnswers(items).filter(({ field }) => field.key !== closingSignatureField?.key);
-  const countedAnswers = removeRepetitions(answers.filter(({ field }) => field.type !== 'boolean'));
-  const missingAnswers = removeRepetitions(answers.filter((answer) => answer.isMissing && !isLocked));
+  const countedAnswers = deduplicateAnswers(answers.filter(({ field }) => field.type !== 'boolean'));
+  const missingAnswers = deduplicateAnswers(answers.filter((answer) => answer.isMissing && !isLocked));
   return {
     ...data,
     values: record.values,
@@ -70,7 +70,7 @@ export function evaluateWorksheet(data: WorksheetData, now: Timestamp): Workshee
  * value is left out too: it dates from the last sync, so it can contradict the answers.
  */
 export function listVisibleAnswers({ items, closingSignatureField }: WorksheetState): SectionAnswer[] {
-  return removeRepetitions(items.filter((item) => item.kind === 'answer'))
+  return deduplicateAnswers(items.filter((item) => item.kind === 'answer'))
     .filter(({ field }) => (field.isWritable || field.isDropped) && field.key !== closingSignatureField?.key)
     .filter(({ field, isEmpty }) => !isEmpty || field.type === 'boolean');
 }
@@ -79,7 +79,7 @@ function listEditableAnswers(items: WorksheetItem[]): SectionAnswer[] {
   return items.filter((item) => item.kind === 'answer').filter((answer) => !answer.isReadonly);
 }
 
-function removeRepetitions(answers: SectionAnswer[]): SectionAnswer[] {
+function deduplicateAnswers(answers: SectionAnswer[]): SectionAnswer[] {
   return uniqBy(answers, ({ field }) => field.key);
 }
 

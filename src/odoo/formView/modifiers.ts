@@ -7,7 +7,7 @@ import type { Modifier, TemplateField } from '../../domain/worksheet/template';
 import { isHiddenByClass } from './elements';
 
 /** Every field stores the expressions of its containers, so their total length is limited. */
-export const MAX_MODIFIER_LENGTH = 10_000;
+const MAX_MODIFIER_LENGTH = 10_000;
 
 export type Modifiers = Pick<TemplateField, 'required' | 'invisible' | 'readonly'>;
 

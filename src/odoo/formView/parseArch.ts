@@ -1,9 +1,9 @@
 import { DomHandler, isTag, type Element } from 'domhandler';
 import { Parser } from 'htmlparser2';
 
-export const MAX_ARCH_LENGTH = 1_000_000;
-export const MAX_ARCH_DEPTH = 64;
-export const MAX_ELEMENT_COUNT = 10_000;
+const MAX_ARCH_LENGTH = 1_000_000;
+const MAX_ARCH_DEPTH = 64;
+const MAX_ELEMENT_COUNT = 10_000;
 
 /** Stops the parser at the first element past a limit. */
 class LimitedDomHandler extends DomHandler {
