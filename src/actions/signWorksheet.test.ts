@@ -1,5 +1,9 @@
 import { createSigningContext, SIGNATURE_BASE64 } from '../../test/support/createSigningContext';
+import { getTaskWork } from '../database/taskWork';
+import { summarizeWork } from '../domain/report/summarizeWork';
+import { scanCode } from './addPartLine';
 import { signWorksheet } from './signWorksheet';
+import { storeTaskFile } from './storeTaskFile';
 
 test('the signature reaches the task and the worksheet, and the report is attached', async () => {
   const { office, recordId, runSync, signTask } = await createSigningContext();
@@ -68,4 +72,26 @@ test('a failed report leaves the task unsigned', async () => {
 
   expect(await getState()).toMatchObject({ isLocked: false });
   expect(await listOutbox()).toEqual([]);
+});
+
+test('a sync that only sends the reviewed work does not prevent signing', async () => {
+  const { clock, context, taskId, runSync, saveValue } = await createSigningContext();
+  const bytes = Uint8Array.of(4, 5, 6);
+  await scanCode(context, taskId, 'PV-100');
+  await saveValue(
+    'x_log',
+    await storeTaskFile(context, taskId, { bytes, fileName: 'log.txt', mimeType: 'text/plain' }),
+  );
+  const now = clock.getTime();
+  const reviewedSummary = summarizeWork(await getTaskWork(context.database, taskId, now), now, context);
+  await runSync();
+
+  const result = await signWorksheet(context, {
+    taskId,
+    signerName: 'Sample Signer',
+    pngBytes: bytes,
+    reviewedSummary,
+  });
+
+  expect(result).toEqual({ outcome: 'signed' });
 });

@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import { getAccount } from '../database/account';
 import { insertAttachment } from '../database/attachments';
 import type { Database } from '../database/Database';
@@ -14,7 +12,7 @@ import { createTaskReport } from '../domain/report/createTaskReport';
 import { snapshotAnswers } from '../domain/report/snapshotAnswers';
 import { summarizeWork } from '../domain/report/summarizeWork';
 import type { TaskWork } from '../domain/report/taskWork';
-import type { WorkSummary } from '../domain/report/workSummary';
+import { haveSameContent, type WorkSummary } from '../domain/report/workSummary';
 import type { StoredFile } from '../domain/storedFile';
 import type { TaskId } from '../domain/task';
 import type { WorksheetState } from '../domain/worksheet/worksheetState';
@@ -54,7 +52,7 @@ export async function signWorksheet(context: ActionContext, request: SigningRequ
   const blocker = findSigningBlocker(work.worksheet);
   if (blocker) return { outcome: blocker };
   const summary = summarizeWork(work, reviewedSummary?.preparedAt ?? signedAt, context);
-  if (reviewedSummary && !isEqual(summary, reviewedSummary)) return { outcome: 'summaryChanged' };
+  if (reviewedSummary && !haveSameContent(summary, reviewedSummary)) return { outcome: 'summaryChanged' };
 
   const image = { bytes: pngBytes, fileName: 'signature.png', mimeType: 'image/png' };
   const signature = { file: { ...(await storeTaskFile(context, taskId, image)), signerName, signedAt }, signedAt };

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { StoredFile } from '../storedFile';
 import type { Timestamp } from '../time';
 
@@ -26,4 +28,16 @@ export interface WorkSummary {
   /** The customer, the address and the technician. */
   headerLines: SummaryLine[];
   sections: SummarySection[];
+}
+
+/** Compares what a reader sees. A sync also changes `entityIds` and the description of a `file`. */
+export function haveSameContent(first: WorkSummary, second: WorkSummary): boolean {
+  return isEqual(listContent(first), listContent(second));
+}
+
+function listContent({ taskName, headerLines, sections }: WorkSummary): string[] {
+  return [{ title: taskName, lines: headerLines }, ...sections].flatMap(({ title, lines }) => [
+    title,
+    ...lines.flatMap(({ label, detail = '', value, file }) => [label, detail, file?.checksum ?? value]),
+  ]);
 }

@@ -1,6 +1,5 @@
 import type { Element } from 'domhandler';
 import { getElementsByTagName } from 'domutils';
-import { uniq } from 'es-toolkit';
 
 import { NUMBER_TYPES } from '../../domain/field';
 import type { TemplateField, TemplateLayout } from '../../domain/worksheet/template';
