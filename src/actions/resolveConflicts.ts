@@ -5,6 +5,7 @@ import { revertFieldEdit } from '../database/outbox/editRecord';
 import { findFieldEdit, storeFieldEdit } from '../database/outbox/fieldEdits';
 import { writeLocalValues } from '../database/outbox/localRecords';
 import { enqueueOperation } from '../database/outbox/operations';
+import { clearPartLineRoute } from '../database/partLines';
 import { combineTexts } from '../domain/merge/combineTexts';
 import type { FieldEdit } from '../domain/outbox';
 import type { ActionContext } from './ActionContext';
@@ -28,7 +29,10 @@ export async function resolveConflicts({ database }: ActionContext, resolutions:
 async function resolveConflict(transaction: Database, { edit: shownEdit, choice }: ConflictResolution): Promise<void> {
   const edit = await findFieldEdit(transaction, shownEdit, shownEdit.field.key);
   if (!edit?.conflict || !isEqual(edit.conflict, shownEdit.conflict)) return;
-  if (choice === 'server') return revertFieldEdit(transaction, edit);
+  if (choice === 'server') {
+    if (edit.entityType === 'note') await clearPartLineRoute(transaction, edit.entityId);
+    return revertFieldEdit(transaction, edit);
+  }
 
   const { serverValue } = edit.conflict;
   const combinedValue = choice === 'both' ? combineTexts(edit.field, serverValue, edit.localValue) : null;

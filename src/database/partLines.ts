@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { EntityReference } from '../domain/outbox';
+import type { EntityReference, OutboxOperation } from '../domain/outbox';
 import type { PartLine, PartLineValues } from '../domain/partLine';
 import type { TaskId } from '../domain/task';
 import type { Database, Tables } from './Database';
@@ -100,16 +100,27 @@ export async function deletePartLine(transaction: Database, reference: EntityRef
   await transaction.deleteFrom('partLine').where('id', '=', reference.entityId).execute();
 }
 
+/** Shows the line as not sent, because the technician gave up the change of the note with `noteId`. */
+export async function clearPartLineRoute(transaction: Database, noteId: string): Promise<void> {
+  await transaction.updateTable('partLine').set({ route: null }).where('noteId', '=', noteId).execute();
+}
+
 /** Drops the unsent change of a line and restores what the office has. A line that the office never got is deleted. */
-export async function discardPartLineChange(transaction: Database, reference: EntityReference): Promise<void> {
-  const { id, noteId, orderedQuantity, pushedValues } = await getPartLine(transaction, reference.entityId);
-  if (!noteId && orderedQuantity === 0) return deletePartLine(transaction, reference);
+export async function discardPartLineChange(transaction: Database, operation: OutboxOperation): Promise<void> {
+  const { id, noteId, orderedQuantity, pushedValues } = await getPartLine(transaction, operation.entityId);
+  if (operation.attemptCount > 0 && !operation.rejection) {
+    // The sales order may have the change already, so a push has to undo it.
+    if (pushedValues) await changePartLine(transaction, id, pushedValues);
+    else await enqueueOperation(transaction, operation, 'delete');
+    return;
+  }
+  if (!noteId && orderedQuantity === 0) return deletePartLine(transaction, operation);
 
   const orderedValues: Partial<PartLine> = noteId
     ? {}
     : { kind: 'part', quantity: orderedQuantity, route: 'salesOrder' };
   await updatePartLine(transaction, id, { ...pushedValues, ...orderedValues });
-  await deleteOperation(transaction, reference);
+  await deleteOperation(transaction, operation);
 }
 
 async function deleteOperation(transaction: Database, reference: EntityReference): Promise<void> {

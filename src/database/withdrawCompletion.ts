@@ -1,3 +1,4 @@
+import { canDiscardOperation } from '../domain/outbox';
 import type { TaskId } from '../domain/task';
 import type { Database } from './Database';
 import { acknowledgeOperation, findOperation } from './outbox/operations';
@@ -8,7 +9,7 @@ export async function withdrawCompletion(transaction: Database, taskId: TaskId):
   if ((await getTask(transaction, taskId)).status === 'done') return false;
   const completion = await findOperation(transaction, { entityType: 'completion', entityId: taskId, taskId });
   if (!completion) return true;
-  if (completion.attemptCount > 0 && !completion.rejection) return false;
+  if (!canDiscardOperation(completion)) return false;
   await acknowledgeOperation(transaction, completion);
   return true;
 }

@@ -86,6 +86,12 @@ export function isSameEntity(first: EntityReference, second: EntityReference): b
   return first.entityType === second.entityType && first.entityId === second.entityId;
 }
 
+/** A deletion or a completion that may have committed cannot be undone. The next sync settles it. */
+export function canDiscardOperation({ entityType, operationType, attemptCount, rejection }: OutboxOperation): boolean {
+  const isIrreversible = entityType === 'completion' || operationType === 'delete';
+  return !isIrreversible || attemptCount === 0 || rejection !== null;
+}
+
 export function isUpload({ entityType, operationType }: OutboxOperation): boolean {
   return entityType === 'attachment' && operationType === 'create';
 }

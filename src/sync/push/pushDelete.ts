@@ -9,7 +9,7 @@ import {
   setServerId,
   writeLocalValues,
 } from '../../database/outbox/localRecords';
-import { findOperation } from '../../database/outbox/operations';
+import { decrementAttemptCounts, findOperation, incrementAttemptCount } from '../../database/outbox/operations';
 import { insertUnansweredCreate, markUnansweredCreateDeleted } from '../../database/outbox/unansweredCreates';
 import type { FieldDefinition, FieldValues } from '../../domain/field';
 import { mergeField } from '../../domain/merge/mergeField';
@@ -43,10 +43,24 @@ export async function pushDelete(
     await storeServerRecord(database, operation, comparedFields, record);
     throw new RejectedError({ reason: 'changedOnServer' });
   }
-  await record?.deleteRecord();
+  if (!(await startAttempt(database, operation))) return;
+  await record?.deleteRecord().catch(async (error: unknown) => {
+    if (error instanceof RejectedError) await decrementAttemptCounts(database, [operation.entityId]);
+    throw error;
+  });
   await database.transaction().execute(async (transaction) => {
     await markUnansweredCreateDeleted(transaction, operation.entityId, clock.getTime());
     await deleteLocalRecord(transaction, operation);
+  });
+}
+
+/** Returns `false` if the technician has discarded the deletion since `operation` was read. */
+function startAttempt(database: Database, operation: DeleteOperation): Promise<boolean> {
+  return database.transaction().execute(async (transaction) => {
+    const currentOperation = await findOperation(transaction, operation);
+    if (currentOperation?.operationType !== 'delete') return false;
+    await incrementAttemptCount(transaction, currentOperation.id);
+    return true;
   });
 }
 
