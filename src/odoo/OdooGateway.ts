@@ -8,7 +8,7 @@ import type { Stage, Task, TaskId } from '../domain/task';
 import type { TimeRange, Timestamp } from '../domain/time';
 import type { TimeEntry, TimeEntryValues } from '../domain/timeEntry';
 import type { TemplateField, WorksheetTemplate } from '../domain/worksheet/template';
-import type { RecordCollection, ServerRecord, UpdatableRecord } from './ServerRecord';
+import type { CreatedRecord, RecordCollection, ServerRecord, UpdatableRecord } from './ServerRecord';
 
 export interface TaskListing {
   tasks: Task[];
@@ -105,7 +105,7 @@ export interface OdooGateway extends FieldServiceAdapter {
   /** The rows of the one2many `field` of the worksheet whose `ServerRecord.serverId` is `worksheetServerId`. */
   getWorksheetRows(field: TemplateField, worksheetServerId: number): RecordCollection;
   /** Finds the record that `createRecords` made for a local UUID. Returns `null` when there is none. */
-  findCreatedRecord(id: string): Promise<Pick<ServerRecord, 'serverId' | 'deleteRecord'> | null>;
+  findCreatedRecord(id: string): Promise<CreatedRecord | null>;
   salesOrder: SalesOrderRoute;
   /** Lists the records that a many2one or many2many `field` can refer to, up to `limit`. */
   listChoices(field: TemplateField, limit: number): Promise<Choice[]>;

@@ -15,6 +15,13 @@ export interface ServerRecord extends UpdatableRecord {
   deleteRecord(): Promise<void>;
 }
 
+/** A record that was found by its external id. */
+export interface CreatedRecord {
+  serverId: number;
+  /** Does nothing if someone other than its creator wrote to the record last. */
+  deleteUnlessEdited(): Promise<void>;
+}
+
 export interface NewRecord {
   /** The local UUID. */
   id: string;

@@ -48,7 +48,7 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     const { gateway, office, recordId, newRecord } = await setUpAttachment();
     const record = await gateway.findCreatedRecord(newRecord.id);
 
-    await record?.deleteRecord();
+    await record?.deleteUnlessEdited();
 
     expect(await office.listAttachments(recordId, 'image/png')).toEqual([]);
   });

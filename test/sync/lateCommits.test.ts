@@ -1,3 +1,4 @@
+import { correctTimeEntry } from '../../src/actions/correctTimeEntry';
 import { deleteTimeEntry } from '../../src/actions/deleteTimeEntry';
 import { listConflicts } from '../../src/database/outbox/fieldEdits';
 import { listTimeEntries } from '../../src/database/timeEntries';
@@ -52,5 +53,42 @@ test('a write that commits over a newer one raises a conflict that holds the new
 
   expect(await listConflicts(phone.context.database)).toMatchObject([
     { localValue: 'newer', conflict: { serverValue: 'older' } },
+  ]);
+});
+
+test('a create that commits after the deletion is kept once the office has edited it', async () => {
+  const phone = await createInspectionContext();
+  const { context, office, recordId, taskId } = phone;
+  await phone.logHours(2);
+  const commitRequest = await syncWithDelayedRequest(phone, isCreateRequest);
+  await deleteTimeEntry(context, (await listTimeEntries(context.database, taskId))[0]);
+  await phone.runSync();
+  await commitRequest();
+  office.updateRecord('account.analytic.line', office.listTimeEntries(recordId)[0].id, { unit_amount: 3 });
+
+  await phone.runSync();
+
+  expect(office.listTimeEntries(recordId)).toMatchObject([{ unit_amount: 3 }]);
+});
+
+test.each([
+  ['task', { isTravel: true }],
+  ['planning', { hours: 3 }],
+])('on variant %s, a late write of %j that undoes a newer description raises a conflict', async (variant, changes) => {
+  const phone = await createInspectionContext({ variant });
+  const { context, taskId } = phone;
+  const getEntry = async () => (await listTimeEntries(context.database, taskId))[0];
+  await phone.logHours(2);
+  await phone.runSync();
+  await correctTimeEntry(context, await getEntry(), changes);
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  await correctTimeEntry(context, await getEntry(), { description: 'newer' });
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(await listConflicts(context.database)).toMatchObject([
+    { localValue: 'newer', conflict: { serverValue: null } },
   ]);
 });

@@ -2,7 +2,7 @@ import { addWorksheetRow } from '../../src/actions/addWorksheetRow';
 import { markTaskDone } from '../../src/actions/markTaskDone';
 import { saveAnswer } from '../../src/actions/saveAnswer';
 import { storeTaskFile } from '../../src/actions/storeTaskFile';
-import { createInspectionContext } from '../support/createInspectionContext';
+import { createInspectionContext, isUpdateRequest } from '../support/createInspectionContext';
 
 function replaceTemplate({ office, recordId }) {
   const templateId = office.createTemplate({
@@ -84,4 +84,17 @@ test('default answers that the technician did not change reach the server with t
   await runSync();
 
   expect(office.listWorksheets(recordId)).toMatchObject([{ x_fuel: 'Gas' }]);
+});
+
+test('an answer whose property is removed during its write stays in the outbox', async () => {
+  const phone = await createInspectionContext({ variant: 'planning' });
+  await phone.saveValue('x_model', 'CL42');
+  phone.network.intercept(isUpdateRequest, (_request, forwardRequest) => {
+    phone.office.removeTemplateField(phone.templateId, 'x_model');
+    return forwardRequest();
+  });
+
+  await phone.runSync();
+
+  expect(await phone.listOutbox()).toMatchObject([{ entityType: 'worksheet', rejection: { reason: 'notConfirmed' } }]);
 });

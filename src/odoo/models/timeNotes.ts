@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
+import { RECORD_FIELDS } from '../../domain/recordFields';
 import { createTaskId, type TaskId } from '../../domain/task';
 import type { TimeEntryValues } from '../../domain/timeEntry';
 import type { GatewayContext } from '../GatewayContext';
@@ -41,6 +42,7 @@ export function createTimeNoteCollection(context: GatewayContext): RecordCollect
       return {
         ...note,
         values,
+        rewrittenFields: Object.values(RECORD_FIELDS.timeEntry),
         async updateRecord(changedValues) {
           const { text } = await note.updateRecord({ text: formatTimeNote({ ...values, ...changedValues }) });
           const storedValues = parseTimeNote(text);

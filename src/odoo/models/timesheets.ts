@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { RECORD_FIELDS } from '../../domain/recordFields';
 import { createTaskId, type TaskId } from '../../domain/task';
 import type { TimeEntryValues } from '../../domain/timeEntry';
 import { parseResponseValue } from '../client/parseResponseValue';
@@ -50,6 +51,7 @@ export function createTimesheetCollection(context: GatewayContext, taskField: st
         ...(('description' in changedValues || 'isTravel' in changedValues) && { name: formatTimesheetName(entry) }),
       };
     },
+    rewrittenFields: [RECORD_FIELDS.timeEntry.description, RECORD_FIELDS.timeEntry.isTravel],
     getCreationCells: (task) => ({
       [`${taskField}/.id`]: getTaskRecordId(context, task.id),
       'project_id/.id': task.projectId ?? false,

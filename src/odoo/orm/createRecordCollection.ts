@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { FieldValues } from '../../domain/field';
 import type { Task, TaskId } from '../../domain/task';
 import type { OdooClient } from '../client/OdooClient';
-import type { RecordCollection } from '../ServerRecord';
+import type { RecordCollection, UpdatableRecord } from '../ServerRecord';
 import { loadRecords, type LoadRow } from './loadRecords';
 import { searchRecords } from './searchRecords';
 import { deleteRecord, writeRecord } from './writeRecord';
@@ -18,13 +18,21 @@ export interface CollectionDefinition<RecordSchema extends z.ZodObject> {
   decodeValues(record: z.output<RecordSchema>): FieldValues;
   /** Returns the server values that store `changedValues`. `values` is the whole record after the change. */
   encodeValues(change: { taskId: TaskId; changedValues: FieldValues; values: FieldValues }): Cells | Promise<Cells>;
+  rewrittenFields?: UpdatableRecord['rewrittenFields'];
   /** Returns the cells that a new record has besides its values, such as its link to `task`. */
   getCreationCells(task: Task): Cells;
 }
 
 export function createRecordCollection<RecordSchema extends z.ZodObject>(
   client: OdooClient,
-  { model, recordSchema, decodeValues, encodeValues, getCreationCells }: CollectionDefinition<RecordSchema>,
+  {
+    model,
+    recordSchema,
+    decodeValues,
+    encodeValues,
+    rewrittenFields,
+    getCreationCells,
+  }: CollectionDefinition<RecordSchema>,
 ): RecordCollection {
   const specification = Object.fromEntries(Object.keys(recordSchema.shape).map((fieldName) => [fieldName, {}]));
   return {
@@ -46,6 +54,7 @@ export function createRecordCollection<RecordSchema extends z.ZodObject>(
       return {
         serverId,
         values: readValues,
+        rewrittenFields,
         async updateRecord(changedValues) {
           const values = await encodeValues({ taskId, changedValues, values: { ...readValues, ...changedValues } });
           return decodeValues(await writeRecord(client, { model, serverId, values, specification }, recordSchema));

@@ -4,8 +4,10 @@ import { z } from 'zod';
 import type { OdooClient } from '../client/OdooClient';
 import { catchExceptions, VALUE_ERROR } from '../client/rpcErrors';
 import { RejectedError, RetryableError } from '../OdooError';
-import type { ServerRecord } from '../ServerRecord';
+import type { CreatedRecord } from '../ServerRecord';
 import { callMethod, type MethodCall } from './callMethod';
+import { searchRecords } from './searchRecords';
+import { reference } from './valueSchemas';
 import { deleteRecord, KEEP_IMAGES_UNCHANGED } from './writeRecord';
 
 /** Odoo never deletes the records of this pseudo-module in an upgrade. */
@@ -64,10 +66,7 @@ export async function loadRecords(
 }
 
 /** Finds the record that `loadRecords` created for `id`. A deleted and an unreadable record both give `null`. */
-export async function findCreatedRecord(
-  client: OdooClient,
-  id: string,
-): Promise<Pick<ServerRecord, 'serverId' | 'deleteRecord'> | null> {
+export async function findCreatedRecord(client: OdooClient, id: string): Promise<CreatedRecord | null> {
   const call = {
     model: 'ir.model.data',
     method: 'check_object_reference',
@@ -77,5 +76,11 @@ export async function findCreatedRecord(
   const result = await catchExceptions([VALUE_ERROR], callMethod(client, call, resultSchema));
   if (!result) return null;
   const [model, serverId] = result;
-  return serverId ? { serverId, deleteRecord: () => deleteRecord(client, model, serverId) } : null;
+  return serverId ? { serverId, deleteUnlessEdited: () => deleteUnlessEdited(client, model, serverId) } : null;
+}
+
+async function deleteUnlessEdited(client: OdooClient, model: string, serverId: number): Promise<void> {
+  const authorsSchema = z.object({ create_uid: reference, write_uid: reference });
+  const [record] = await searchRecords(client, { model, domain: [['id', '=', serverId]] }, authorsSchema);
+  if (record && record.write_uid.id === record.create_uid.id) await deleteRecord(client, model, serverId);
 }

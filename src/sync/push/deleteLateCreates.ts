@@ -11,7 +11,7 @@ export async function deleteLateCreates(run: PushRun): Promise<void> {
     const isLastCheck = run.clock.getTime() > deletedAt + LATE_COMMIT_WINDOW_MS;
     await attemptOperations(run, [], async () => {
       const record = await run.gateway.findCreatedRecord(entityId);
-      await record?.deleteRecord();
+      await record?.deleteUnlessEdited();
       if (isLastCheck) await deleteUnansweredCreate(run.database, entityId);
     });
   }

@@ -43,10 +43,17 @@ export async function pushEdits(database: Database, target: EditTarget): Promise
   const storedValues = await record.updateRecord(
     Object.fromEntries(sentEdits.map((edit) => [edit.field.key, edit.localValue])),
   );
+  const storedEdits = sentEdits.filter((edit) => !isValueDropped(edit, storedValues[edit.field.key] ?? null));
   await database.transaction().execute(async (transaction) => {
     await removeUnansweredValues(transaction, listRewrittenValues(record, sentEdits));
-    for (const edit of sentEdits) await acknowledgeEdit(transaction, edit, storedValues[edit.field.key] ?? null);
+    for (const edit of storedEdits) await acknowledgeEdit(transaction, edit, storedValues[edit.field.key] ?? null);
   });
+  if (storedEdits.length < sentEdits.length) throw new RejectedError({ reason: 'notConfirmed' });
+}
+
+/** Odoo reports no error for a property that the office has removed since the re-read. */
+function isValueDropped({ field, localValue }: FieldEdit, storedValue: FieldValue): boolean {
+  return areValuesEquivalent(field, storedValue, null) && !areValuesEquivalent(field, localValue, null);
 }
 
 async function listSendableEdits(
