@@ -1,4 +1,5 @@
 import { addNote } from '../../src/actions/addNote';
+import { editTaskDescription } from '../../src/actions/editTaskDescription';
 import { listUnsyncedOperations } from '../../src/database/outbox/syncStates';
 import { getTask } from '../../src/database/tasks';
 import { createJsonResponse } from '../support/createScriptedClient';
@@ -46,4 +47,36 @@ test.each(BAD_BODIES)('a create that is answered with %s stays pending', async (
   await context.syncScheduler.requestSync();
 
   expect(await listUnsyncedOperations(context.database)).toMatchObject([{ entityType: 'note', syncState: 'pending' }]);
+});
+
+test('a task listing that is wrongly empty loses neither the task nor its unsynced work', async () => {
+  const { addTask, context, network, runSync } = await createTestContext();
+  const { taskId } = await addTask();
+  await addNote(context, taskId, 'Gate code 4711');
+  const emptyPage = '{"jsonrpc":"2.0","result":{"length":0,"records":[]}}';
+  network.intercept(
+    ({ model, rpcMethod }) => model === 'project.task' && rpcMethod === 'web_search_read',
+    corruptResponse(() => emptyPage),
+  );
+  await runSync();
+  network.reset();
+
+  await runSync();
+
+  expect(await getTask(context.database, taskId)).toMatchObject({ removalReason: null });
+  expect(await listUnsyncedOperations(context.database)).toMatchObject([{ entityType: 'note', syncState: 'rejected' }]);
+});
+
+test('a description that is nested 100,000 deep is merged as a conflict', async () => {
+  const { addTask, context, network, runSync } = await createTestContext();
+  const { taskId } = await addTask({ description: '<p>Service</p>' });
+  await editTaskDescription(context, await getTask(context.database, taskId), 'Service done');
+  network.intercept(
+    ({ model }) => model === 'project.task',
+    corruptResponse((body) => body.replace('<p>Service', '<div>'.repeat(100_000))),
+  );
+
+  await runSync();
+
+  expect(await listUnsyncedOperations(context.database)).toMatchObject([{ entityType: 'task', syncState: 'conflict' }]);
 });
