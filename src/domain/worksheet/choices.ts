@@ -33,11 +33,20 @@ export function filterChoices(choices: FilterableChoice[], conditions: ChoiceCon
 function matchesCondition({ filterValues }: FilterableChoice, { key, operator, operand }: ChoiceCondition): boolean {
   const value = filterValues?.[key];
   if (value === undefined || (operator === '=?' && !isTruthy(operand))) return true;
+  if (/^[<>]/.test(operator)) return matchesBound(value, operator, operand);
 
   // Odoo treats every empty value as False, and a to-many field matches when any of its records does.
   const values = isTruthy(value) ? wrapInList(value) : [false];
   const hasMatch = wrapInList(operand).some((item) => values.includes(item || false));
   return operator === '!=' || operator === 'not in' ? !hasMatch : hasMatch;
+}
+
+/** An unanswered `bound` excludes nothing. */
+function matchesBound(value: PythonValue, operator: string, bound: PythonValue): boolean {
+  if (!bound) return true;
+  if (value === null || value === false) return false;
+  if (value === bound) return operator.endsWith('=');
+  return operator.startsWith('<') ? value < bound : value > bound;
 }
 
 function wrapInList(value: PythonValue): PythonValue[] {

@@ -13,7 +13,7 @@ export type Widget = 'radio' | 'badge' | 'priority' | 'email' | 'phone' | 'url' 
 export interface ChoiceFilter {
   /** A field of the related model. */
   key: string;
-  operator: '=' | '=?' | '!=' | 'in' | 'not in';
+  operator: '=' | '=?' | '!=' | 'in' | 'not in' | '<' | '<=' | '>' | '>=';
   /** The source of the Python expression that gives the operand. */
   operand: string;
 }

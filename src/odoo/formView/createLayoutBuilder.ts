@@ -1,6 +1,9 @@
 import type { StaticText, TemplateField, TemplateLayout, TemplateSection } from '../../domain/worksheet/template';
 import { combineModifiers } from './modifiers';
 
+/** Every item repeats the expressions of its containers, so a layout can be far larger than its view. */
+const MAX_LAYOUT_LENGTH = 5_000_000;
+
 export type Heading = Required<Pick<TemplateSection, 'title' | 'parentTitles' | 'invisible' | 'titleInvisible'>>;
 
 type Section = Heading & { fields: TemplateField[]; texts: StaticText[] };
@@ -22,9 +25,18 @@ export function createLayoutBuilder(): LayoutBuilder {
   const hiddenFields: TemplateField[] = [];
   const unconditionalFields = new Map<string, TemplateField>();
   let current: { heading: Heading; section: Section } | null = null;
+  let layoutLength = 0;
+
+  function countLength(item: object): void {
+    layoutLength += JSON.stringify(item).length;
+    if (layoutLength > MAX_LAYOUT_LENGTH) {
+      throw new RangeError(`layoutLength ${layoutLength} exceeds MAX_LAYOUT_LENGTH ${MAX_LAYOUT_LENGTH}`);
+    }
+  }
 
   function openSection(): Section {
     if (current?.heading !== builder.heading) {
+      countLength(builder.heading);
       current = { heading: builder.heading, section: { ...builder.heading, fields: [], texts: [] } };
       sections.push(current.section);
       builder.pendingTitles = [];
@@ -33,6 +45,7 @@ export function createLayoutBuilder(): LayoutBuilder {
   }
 
   function addField(field: TemplateField): void {
+    countLength(field);
     const earlierField = unconditionalFields.get(field.key);
     if (field.invisible === true) {
       hiddenFields.push(field);
@@ -51,6 +64,7 @@ export function createLayoutBuilder(): LayoutBuilder {
     isHeadingUsed: () => current?.heading === builder.heading,
     addField,
     addText(text) {
+      countLength(text);
       const section = openSection();
       section.texts.push({ ...text, fieldIndex: section.fields.length });
     },

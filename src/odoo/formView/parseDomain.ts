@@ -6,7 +6,7 @@ import { parseExpression } from '../../domain/expression/parseExpression';
 import type { PythonDict } from '../../domain/expression/pythonValue';
 import type { ChoiceFilter } from '../../domain/worksheet/template';
 
-const FILTER_OPERATORS: ChoiceFilter['operator'][] = ['=', '=?', '!=', 'in', 'not in'];
+const FILTER_OPERATORS: ChoiceFilter['operator'][] = ['=', '=?', '!=', 'in', 'not in', '<', '<=', '>', '>='];
 
 const OPERAND_COUNTS = new Map<unknown, number>([
   ['&', 2],

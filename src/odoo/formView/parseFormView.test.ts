@@ -163,6 +163,10 @@ test.each([
   ['MAX_ARCH_DEPTH', `<form>${'<div>'.repeat(100_000)}`],
   ['MAX_ELEMENT_COUNT', `<form>${'<br/>'.repeat(20_000)}</form>`],
   ['MAX_MODIFIER_LENGTH', `<form><div invisible="${'x_leak or '.repeat(2000)}x_leak"/></form>`],
+  [
+    'MAX_LAYOUT_LENGTH',
+    `<form><div invisible="${'x_leak or '.repeat(900)}x_leak">${'<p>Text</p>'.repeat(9000)}</div></form>`,
+  ],
   ['expected form', '<html>Bad gateway</html>'],
 ])('a view is refused with a message that contains %p', (expectedText, arch) => {
   expect(() => parseFormView({ arch, fields })).toThrow(expectedText);
