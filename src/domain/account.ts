@@ -40,8 +40,6 @@ export interface ServerProfile {
   editableTaskFields: EditableTaskField[];
   /** Whether part lines can go to the task's sales order. */
   hasSalesOrderRoute: boolean;
-  /** By model, the probed field names that the user can read. Only `odoo/` interprets it. */
-  modelFields: Record<string, string[]>;
-  /** The descriptions of `modelFields`, by model and field name. Only `odoo/` interprets it. */
+  /** The probed fields that the user can read, by model and field name. Only `odoo/` interprets it. */
   fieldDescriptions: Record<string, Record<string, ProbedField>>;
 }

@@ -4,7 +4,7 @@ import type { FieldServiceAdapter } from './OdooGateway';
 import type { Domain } from './orm/searchRecords';
 
 /** Field names by model. */
-export type ModelFields = ServerProfile['modelFields'];
+export type ModelFields = Record<string, string[]>;
 export type FieldDescriptions = ServerProfile['fieldDescriptions'];
 
 /** How to recognize one of Odoo's job models, and how to work with it. */
@@ -14,7 +14,6 @@ export interface AdapterDefinition {
   probedFields: ModelFields;
   /** Returns `null` when `taskModel` holds no Field Service jobs on this server. */
   detectCapabilities(
-    modelFields: ModelFields,
     fieldDescriptions: FieldDescriptions,
   ): Pick<ServerProfile, 'editableTaskFields' | 'hasSalesOrderRoute'> | null;
   /** Selects the jobs of a user. */

@@ -18,6 +18,6 @@ export function findProbedField({ account }: GatewayContext, model: string, fiel
 }
 
 /** Tells whether the probe found `fieldName`, which must be among the probed fields of `model`. */
-export function hasField({ account }: GatewayContext, model: string, fieldName: string): boolean {
-  return account.serverProfile.modelFields[model]?.includes(fieldName) ?? false;
+export function hasField(context: GatewayContext, model: string, fieldName: string): boolean {
+  return findProbedField(context, model, fieldName) !== null;
 }

@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { ProbedField, ServerProfile } from '../domain/account';
@@ -25,11 +24,10 @@ export async function detectServerProfile(client: OdooClient, userId: number): P
   ]);
   const candidates = ADAPTER_DEFINITIONS.flatMap(({ taskModel, detectCapabilities, getAssignmentDomain }, index) => {
     const fieldDescriptions = { ...sharedDescriptions, ...probes[index] };
-    const modelFields = mapValues(fieldDescriptions, (descriptions) => Object.keys(descriptions));
-    const capabilities = detectCapabilities(modelFields, fieldDescriptions);
+    const capabilities = detectCapabilities(fieldDescriptions);
     if (!capabilities) return [];
     return {
-      profile: { taskModel, modelFields, fieldDescriptions, ...capabilities },
+      profile: { taskModel, fieldDescriptions, ...capabilities },
       domain: getAssignmentDomain(userId),
     };
   });

@@ -4,7 +4,7 @@ import { readCustomers } from './customers';
 
 test('a partner that the user cannot read keeps its name', async () => {
   const { client } = createScriptedClient(async () => createResultResponse([]));
-  const context = { client, account: { serverProfile: { modelFields: {} } } } as GatewayContext;
+  const context = { client, account: { serverProfile: { fieldDescriptions: {} } } } as GatewayContext;
 
   expect(await readCustomers(context, [{ id: 7, name: 'Harbor Bakery' }])).toMatchObject([
     { id: 7, commercialId: 7, name: 'Harbor Bakery', street: null, coordinates: null },

@@ -29,12 +29,10 @@ export const ocaDefinition: AdapterDefinition = {
     'account.analytic.line': [TIMESHEET_ORDER_FIELD],
     'fsm.equipment': ['lot_id'],
   },
-  detectCapabilities({ [ORDER_MODEL]: orderFields = [] }) {
-    if (orderFields.length === 0) return null;
+  detectCapabilities({ [ORDER_MODEL]: orderFields }) {
+    if (!orderFields) return null;
     return {
-      editableTaskFields: orderFields.includes('signature')
-        ? ['description', 'stage', 'signature']
-        : ['description', 'stage'],
+      editableTaskFields: orderFields.signature ? ['description', 'stage', 'signature'] : ['description', 'stage'],
       hasSalesOrderRoute: false,
     };
   },

@@ -23,7 +23,7 @@ export const planningDefinition: AdapterDefinition = {
     [SHIFT_MODEL]: ['name', 'partner_id', 'resource_ids', 'state', 'worksheet_template_id'],
     'stock.lot': ['partner_ids'],
   },
-  detectCapabilities(_, { [SHIFT_MODEL]: fields = {} }) {
+  detectCapabilities({ [SHIFT_MODEL]: fields = {} }) {
     // Planning without Field Service has shifts too, but no state in which they are completed.
     const hasCompletedState = fields.state?.selection?.some(([state]) => state.includes('completed'));
     if (!hasCompletedState || !fields.partner_id || !fields.resource_ids) return null;

@@ -28,12 +28,12 @@ export const projectTaskDefinition: AdapterDefinition = {
     'stock.lot': ['partner_ids'],
   },
 
-  detectCapabilities({ [TASK_MODEL]: taskFields = [], 'product.product': productFields = [] }) {
-    if (!taskFields.includes('is_fsm')) return null;
-    const hasSignature = taskFields.includes('worksheet_signature') && taskFields.includes('worksheet_signed_by');
+  detectCapabilities({ [TASK_MODEL]: taskFields = {}, 'product.product': productFields = {} }) {
+    if (!taskFields.is_fsm) return null;
+    const hasSignature = taskFields.worksheet_signature && taskFields.worksheet_signed_by;
     return {
       editableTaskFields: hasSignature ? ['description', 'stage', 'signature'] : ['description', 'stage'],
-      hasSalesOrderRoute: productFields.includes('fsm_quantity'),
+      hasSalesOrderRoute: 'fsm_quantity' in productFields,
     };
   },
 
