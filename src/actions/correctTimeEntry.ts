@@ -1,5 +1,5 @@
 import { editRecord } from '../database/outbox/editRecord';
-import { getTimeEntryReference } from '../database/timeEntries';
+import { getTimeEntryReference, restoreTimeEntry } from '../database/timeEntries';
 import { RECORD_FIELDS } from '../domain/recordFields';
 import { areHoursValid, type TimeEntry, type TimeEntryValues } from '../domain/timeEntry';
 import type { ActionContext } from './ActionContext';
@@ -15,6 +15,8 @@ export async function correctTimeEntry(
   if (!areHoursValid(values.hours)) return { outcome: 'invalidHours' };
 
   await database.transaction().execute(async (transaction) => {
+    // If the office deleted the entry during the edit, the push reports that and the technician decides.
+    await restoreTimeEntry(transaction, entry);
     for (const key of ['date', 'hours', 'description', 'isTravel'] as const) {
       const change = { field: RECORD_FIELDS.timeEntry[key], baseValue: entry[key], localValue: values[key] };
       await editRecord(transaction, getTimeEntryReference(entry), change);

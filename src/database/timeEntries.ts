@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 
 import type { EntityReference } from '../domain/outbox';
@@ -65,6 +65,16 @@ export async function insertTimeEntry(
     .values({ ...entry, isTravel: encodeBoolean(entry.isTravel), isRunning: encodeBoolean(entry.isRunning) })
     .execute();
   if (!entry.isRunning) await enqueueOperation(transaction, getTimeEntryReference(entry), 'create');
+}
+
+/** Inserts the row of a synced `entry` again if a pull has deleted it. */
+export async function restoreTimeEntry(transaction: Database, entry: TimeEntry): Promise<void> {
+  const columns = pick(entry, ['id', 'taskId', 'serverId', 'startedAt', 'date', 'hours', 'description']);
+  await transaction
+    .insertInto('timeEntry')
+    .orIgnore()
+    .values({ ...columns, isTravel: encodeBoolean(entry.isTravel), isRunning: encodeBoolean(false) })
+    .execute();
 }
 
 /** Turns `timer` into an entry of `hours` and queues its creation. */

@@ -69,3 +69,14 @@ test("the day's total leaves out other days and deleted entries", async () => {
 
   expect(await getDayHours(context.database, '2027-01-11')).toBe(0.3);
 });
+
+test('a correction is kept when a pull deletes the entry during the edit', async () => {
+  const { context, entry, office, runSync, taskId } = await createSyncedEntry();
+  office.deleteRecord('account.analytic.line', entry.serverId);
+  await runSync();
+
+  await correctTimeEntry(context, entry, { hours: 2 });
+  await runSync();
+
+  expect(await listTimeEntries(context.database, taskId)).toMatchObject([{ hours: 2, syncState: 'rejected' }]);
+});
