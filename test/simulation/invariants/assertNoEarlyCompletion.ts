@@ -1,0 +1,48 @@
+import { getServerValue, listCommitsBetween } from '../model/commits';
+import type { Commit, Edit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
+import { isSignatureField } from '../model/values';
+import type { World } from '../world/World';
+import { findDelivery, isOrphanedAnswer, isReversal } from './deliveries';
+import { InvariantViolation } from './InvariantViolation';
+import { isUsageReported } from './isUsageReported';
+
+const BILLED_KINDS: RecordIdentity['kind'][] = ['timeEntry', 'worksheet', 'worksheetRow', 'part'];
+
+function isDeliveredBy(model: ReferenceModel, edit: Edit, completion: Commit): boolean {
+  if (edit.kind === 'part') {
+    return listCommitsBetween(model, edit.savedAt, completion.committedAt).some((commit) =>
+      isUsageReported(commit, edit),
+    );
+  }
+  return (
+    !!findDelivery(model, edit, completion.committedAt) ||
+    isReversal(model, edit) ||
+    isOrphanedAnswer(model, edit, completion)
+  );
+}
+
+function checkCompletion(model: ReferenceModel, completion: Commit, { taskId }: RecordIdentity): void {
+  const { sentAt, userId } = completion.request;
+  const edits = model.edits.filter((edit) => edit.userId === userId && edit.taskId === taskId);
+  const request = edits.find(
+    ({ field, savedAt, endedAt }) => field === 'status' && savedAt < sentAt && sentAt < endedAt,
+  );
+  if (!request) throw new InvariantViolation(assertNoEarlyCompletion, { taskId, userId, isMarkedDone: false });
+
+  const missingEdit = edits
+    .filter(({ kind, field }) => BILLED_KINDS.includes(kind) && !isSignatureField(field))
+    .filter(({ savedAt, endedAt }) => savedAt < request.savedAt && endedAt > completion.committedAt)
+    .find((edit) => !isDeliveredBy(model, edit, completion));
+  if (missingEdit) throw new InvariantViolation(assertNoEarlyCompletion, { missingEdit });
+}
+
+/** A phone completes only a task that is marked done, and only after the time, answers and parts saved before that. */
+export function assertNoEarlyCompletion({ model }: World): void {
+  model.commits.forEach((commit, index) => {
+    if (!commit.request) return;
+    for (const record of commit.records.filter(({ values }) => values.status === 'done')) {
+      const previousStatus = getServerValue(model.commits[index - 1], { key: record.key, field: 'status' });
+      if (previousStatus !== 'done') checkCompletion(model, commit, record);
+    }
+  });
+}
