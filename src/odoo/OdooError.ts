@@ -3,9 +3,9 @@ import type { Rejection } from '../domain/outbox';
 /**
  * `unreachable`: something other than Odoo answered, such as a captive portal.
  * `serverBusy`: HTTP 408, 429 or 5xx, or a serialization failure.
- * `invalidResponse`: truncated JSON, an unexpected shape, or a body above the size limit.
+ * `invalidResponse`: truncated JSON or an unexpected shape.
  */
-export type RetryReason = 'network' | 'timeout' | 'unreachable' | 'serverBusy' | 'invalidResponse';
+export type RetryReason = 'network' | 'timeout' | 'unreachable' | 'serverBusy' | 'invalidResponse' | 'responseTooLarge';
 
 /** The outcome is unknown: a write may have committed, or may still commit. */
 export class RetryableError extends Error {

@@ -19,7 +19,6 @@ const BAD_TASK_LISTINGS: [string, CorruptBody][] = [
   ['a missing field', (body) => body.replace('"description":', '"other":')],
   ['a value of another type', (body) => body.replace('"<p>Service</p>"', '7')],
   ['an invalid datetime', (body) => body.replace(/"planned_date_begin":"[^"]+"/, '"planned_date_begin":"soon"')],
-  ['a 50 MB description', (body) => body.replace('<p>Service</p>', 'x'.repeat(50_000_000))],
 ];
 
 function corruptResponse(corruptBody: CorruptBody): Interceptor {

@@ -76,14 +76,14 @@ test('a response that declares 50 MB is refused before its body is read', async 
   const response = createResultResponse(true, { 'content-length': '50000000' });
   const { client } = createScriptedClient(async () => response);
 
-  await expect(client.fetchText(REQUEST)).rejects.toMatchObject({ reason: 'invalidResponse' });
+  await expect(client.fetchText(REQUEST)).rejects.toMatchObject({ reason: 'responseTooLarge' });
   expect(response.bodyUsed).toBe(false);
 });
 
 test('an oversized response without Content-Length is refused', async () => {
   const { client } = createScriptedClient(async () => new Response(new Uint8Array(MAX_RESPONSE_BYTES + 1)));
 
-  await expect(client.fetchBytes(REQUEST)).rejects.toMatchObject({ reason: 'invalidResponse' });
+  await expect(client.fetchBytes(REQUEST)).rejects.toMatchObject({ reason: 'responseTooLarge' });
 });
 
 test('a network error does not repeat the native message, which names the server', async () => {
@@ -108,6 +108,17 @@ test('a rotated session id is sent with the next request', async () => {
     'session_id=initial',
     'session_id=rotated',
   ]);
+});
+
+test('a rotated session id is stored although the body of its response is lost', async () => {
+  const response = createResultResponse(true, { 'set-cookie': 'session_id=rotated' });
+  const { client, cookieStore } = createScriptedClient(async () =>
+    Object.assign(response, { text: () => Promise.reject(new TypeError('Network request failed')) }),
+  );
+
+  await expect(client.fetchText(REQUEST)).rejects.toMatchObject({ reason: 'network' });
+
+  expect(await cookieStore.getSessionId()).toBe('rotated');
 });
 
 test('a late response does not replace the session id of a newer sign-in', async () => {

@@ -46,8 +46,12 @@ async function sendRequest<Body extends string | Uint8Array>(
     ...(sessionId && { Cookie: `session_id=${sessionId}` }),
     ...(body && { 'Content-Type': body.contentType }),
   };
-  const response = await fetchWithLimits(options, options.serverUrl + path, { headers, body: body?.text }, readBody);
-  await storeSessionId(options.cookieStore, sessionId, response.headers);
+  const response = await fetchWithLimits(
+    options,
+    options.serverUrl + path,
+    { headers, body: body?.text },
+    { handleHeaders: (responseHeaders) => storeSessionId(options.cookieStore, sessionId, responseHeaders), readBody },
+  );
 
   const { status } = response;
   if (status === 413) throw new RejectedError({ reason: 'tooLarge', byteCount: body?.text.length ?? 0 });

@@ -19,12 +19,18 @@ export interface Transport {
 
 export type ReadBody<Body> = (response: FetchResponse) => Promise<Body>;
 
+interface ResponseHandlers<Body> {
+  /** Runs even if the body then fails to arrive. */
+  handleHeaders(headers: FetchResponse['headers']): Promise<void>;
+  readBody: ReadBody<Body>;
+}
+
 /** Sends one request. The upload and the download each have a timeout that grows with their size. */
 export async function fetchWithLimits<Body extends string | Uint8Array>(
   { fetch, clock }: Transport,
   url: string,
   request: Pick<FetchRequest, 'headers' | 'body'>,
-  readBody: ReadBody<Body>,
+  { handleHeaders, readBody }: ResponseHandlers<Body>,
 ): Promise<HttpResponse<Body>> {
   const controller = new AbortController();
   const { signal } = controller;
@@ -47,7 +53,7 @@ export async function fetchWithLimits<Body extends string | Uint8Array>(
     if (byteCount <= MAX_RESPONSE_BYTES) return;
     controller.abort();
     throw new RetryableError(
-      'invalidResponse',
+      'responseTooLarge',
       `byteCount ${byteCount} exceeds MAX_RESPONSE_BYTES ${MAX_RESPONSE_BYTES}`,
     );
   }
@@ -56,6 +62,7 @@ export async function fetchWithLimits<Body extends string | Uint8Array>(
   const response = await runTransfer(request.body?.length ?? 0, () =>
     fetch(url, { ...request, method, signal, credentials: 'omit', redirect: 'manual' }),
   );
+  await handleHeaders(response.headers);
   const expectedByteCount = Number(response.headers.get('content-length')) || ASSUMED_RESPONSE_BYTES;
   assertResponseSize(expectedByteCount);
   const body = await runTransfer(expectedByteCount, () => readBody(response));

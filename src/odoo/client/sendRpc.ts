@@ -24,9 +24,12 @@ export async function sendRpc(client: OdooClient, path: string, params: object =
   const text = JSON.stringify({ jsonrpc: '2.0', method: 'call', id: 1, params });
   const response = await client.fetchText({ path, body: { contentType: 'application/json', text } });
 
-  // Without a session, a multi-database server has no data routes.
-  if (response.status === 404 && path !== VERSION_PATH) {
+  if ([403, 404].includes(response.status) && path !== VERSION_PATH) {
+    // A captive portal answers every route alike, which makes this call throw.
     await readRoute(client, VERSION_PATH, {}, z.object({ server_version: z.string() }));
+    // A firewall in front of Odoo refuses a request for its content, and would refuse every retry.
+    if (response.status === 403) throw new RejectedError({ reason: 'server', message: 'HTTP 403 Forbidden' });
+    // Without a session, a multi-database server has no data routes.
     throw new AuthenticationRequiredError('HTTP status 404 from a server that answers as Odoo');
   }
 

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import type { FilterableChoice } from '../../domain/worksheet/choices';
 import type { TemplateField } from '../../domain/worksheet/template';
 import type { GatewayContext } from '../GatewayContext';
-import { searchNestedRecords, type Domain } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain } from '../orm/searchRecords';
 import { optionalText } from '../orm/valueSchemas';
 
 const choiceSchema = z.looseObject({ id: z.number(), display_name: optionalText });

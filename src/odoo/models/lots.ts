@@ -5,7 +5,8 @@ import type { Equipment } from '../../domain/customer';
 import type { OdooClient } from '../client/OdooClient';
 import { catchExceptions, MODEL_UNAVAILABLE_ERRORS } from '../client/rpcErrors';
 import { hasField, type GatewayContext } from '../GatewayContext';
-import { searchNestedRecords, searchRecords, type Domain } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import { searchRecords, type Domain } from '../orm/searchRecords';
 import { NAME_SPECIFICATION, namedRecord, reference } from '../orm/valueSchemas';
 import { readCommercialIds } from './customers';
 

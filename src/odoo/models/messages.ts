@@ -7,8 +7,9 @@ import { createTaskId, type TaskId } from '../../domain/task';
 import type { GatewayContext } from '../GatewayContext';
 import { getTaskRecordId, getTaskRecordIds } from '../getTaskRecordId';
 import { createRecordCollection } from '../orm/createRecordCollection';
-import { searchRecords, type Domain } from '../orm/searchRecords';
-import { allowEmpty, datetime, optionalText, reference } from '../orm/valueSchemas';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain } from '../orm/searchRecords';
+import { allowEmpty, datetime, NAME_SPECIFICATION, namedRecord, optionalText } from '../orm/valueSchemas';
 import type { RecordCollection } from '../ServerRecord';
 
 const MODEL = 'mail.message';
@@ -18,7 +19,7 @@ const messageSchema = z.object({
   res_id: z.number(),
   body: optionalText,
   date: datetime,
-  author_id: allowEmpty(reference),
+  author_id: allowEmpty(namedRecord),
   email_from: optionalText,
 });
 
@@ -47,7 +48,9 @@ export async function listMessages(context: GatewayContext, taskIds: TaskId[]): 
     ['res_id', 'in', getTaskRecordIds(context, taskIds)],
     ['message_type', 'in', ['comment', 'email']],
   ];
-  const messages = await searchRecords(context.client, { model: MODEL, domain, order: 'id' }, messageSchema);
+  const specification = { res_id: {}, body: {}, date: {}, author_id: NAME_SPECIFICATION, email_from: {} };
+  const search = { model: MODEL, domain, specification, order: 'id', htmlField: 'body' };
+  const messages = await searchNestedRecords(context.client, search, messageSchema);
   // Odoo's client deletes a message by emptying its body.
   return messages.flatMap(({ id, body, ...message }) => {
     if (body === null) return [];

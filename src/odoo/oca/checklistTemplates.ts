@@ -8,7 +8,8 @@ import { ACCESS_ERROR, catchExceptions } from '../client/rpcErrors';
 import { findProbedField, hasField, type GatewayContext } from '../GatewayContext';
 import { getTaskRecordIds } from '../getTaskRecordId';
 import { createFailedTemplate, createTemplate, createTemplateField } from '../models/templateBuilders';
-import { searchNestedRecords, type Domain, type Specification } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain, Specification } from '../orm/searchRecords';
 import { allowEmpty, NAME_SPECIFICATION, namedRecord, optionalText } from '../orm/valueSchemas';
 import { ORDER_MODEL } from './orders';
 
@@ -46,7 +47,7 @@ export async function searchChecklists<Order>(
 ): Promise<Order[]> {
   if (taskIds.length === 0) return [];
   const domain: Domain = [['id', 'in', getTaskRecordIds(context, taskIds)]];
-  const search = { model: ORDER_MODEL, domain, specification };
+  const search = { model: ORDER_MODEL, domain, specification, htmlField: 'todo' };
   if (hasField(context, ORDER_MODEL, 'order_activity_ids')) {
     const orders = await catchExceptions([ACCESS_ERROR], searchNestedRecords(context.client, search, orderSchema));
     if (orders) return orders;

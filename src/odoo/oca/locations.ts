@@ -8,7 +8,8 @@ import { hasField, type GatewayContext } from '../GatewayContext';
 import type { ReadAnswers } from '../models/createAnswerReader';
 import type { Page, PageRequest, ServerHistoryEntry } from '../OdooGateway';
 import { searchPage } from '../orm/searchPage';
-import { searchNestedRecords, searchRecords, type Domain } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import { searchRecords, type Domain } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, reference } from '../orm/valueSchemas';
 import { getOrderTitle, ORDER_MODEL, type OrderContext } from './orders';
 

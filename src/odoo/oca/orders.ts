@@ -14,7 +14,8 @@ import { callAction } from '../orm/callAction';
 import { openMappedRecord } from '../orm/openMappedRecord';
 import { decodeRecords } from '../orm/recordCodec';
 import { createSpecification, type FieldMapping, type RecordMapping } from '../orm/RecordMapping';
-import { searchNestedRecords, type Domain, type Specification } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain, Specification } from '../orm/searchRecords';
 import {
   allowEmpty,
   datetime,
@@ -112,7 +113,8 @@ function searchOrders(context: GatewayContext, domain: Domain): Promise<OrderRec
     ...(hasField(context, ORDER_MODEL, 'project_id') && { project_id: {} }),
     ...createSpecification(getMapping(context, context.account.serverProfile.editableTaskFields).fields),
   };
-  return searchNestedRecords(context.client, { model: ORDER_MODEL, domain, specification, order: 'id' }, orderSchema);
+  const search = { model: ORDER_MODEL, domain, specification, order: 'id', htmlField: 'description' };
+  return searchNestedRecords(context.client, search, orderSchema);
 }
 
 async function decodeOrders(context: OrderContext, orders: OrderRecord[]): Promise<Task[]> {

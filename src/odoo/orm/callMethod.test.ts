@@ -38,6 +38,14 @@ test('HTTP 404 from a server that still answers as Odoo requires authentication'
   await expect(call).rejects.toThrow(AuthenticationRequiredError);
 });
 
+test('HTTP 403 from a server that still answers as Odoo is a rejection', async () => {
+  const call = callWithResponse((url) =>
+    url.endsWith('/version_info') ? createResultResponse({ server_version: '19.0' }) : createHtmlResponse(403),
+  );
+
+  await expect(call).rejects.toMatchObject({ rejection: { reason: 'server', message: 'HTTP 403 Forbidden' } });
+});
+
 test.each([200, 302, 403, 404])('S9: an HTML page with HTTP %i for every route means unreachable', async (status) => {
   await expect(callWithResponse(() => createHtmlResponse(status))).rejects.toMatchObject({ reason: 'unreachable' });
 });

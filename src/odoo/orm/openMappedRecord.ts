@@ -3,7 +3,8 @@ import type { GatewayContext } from '../GatewayContext';
 import type { ServerRecord } from '../ServerRecord';
 import { decodeRecord, encodeValues } from './recordCodec';
 import { createSpecification, rawRecordSchema, type RecordMapping } from './RecordMapping';
-import { searchNestedRecords, type Domain } from './searchRecords';
+import { searchNestedRecords } from './searchNestedRecords';
+import type { Domain } from './searchRecords';
 import { deleteRecord, writeRecord } from './writeRecord';
 
 /** Opens the oldest record that matches `domain`. The files that an update sends are those of `taskId`. */

@@ -45,25 +45,6 @@ export function searchRecords<RecordSchema extends z.ZodObject>(
   return callMethod(client, createSearchCall(search, recordSchema), z.array(recordSchema));
 }
 
-/**
- * Reads records, archived ones included, with their related records. Any nested field but `display_name` needs read
- * access to the related record. A binary field comes back as its size.
- */
-export async function searchNestedRecords<ServerValues>(
-  client: OdooClient,
-  { model, context, ...kwargs }: Search & { specification: Specification },
-  recordSchema: z.ZodType<ServerValues>,
-): Promise<ServerValues[]> {
-  const call = {
-    model,
-    method: 'web_search_read',
-    kwargs,
-    context: { ...INCLUDE_ARCHIVED, bin_size: true, ...context },
-  };
-  const { records } = await callMethod(client, call, z.object({ records: z.array(recordSchema) }));
-  return records;
-}
-
 export function countRecords(client: OdooClient, model: string, domain: Domain): Promise<number> {
   return callMethod(client, { model, method: 'search_count', args: [domain] }, z.number());
 }

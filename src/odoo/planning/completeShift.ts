@@ -8,7 +8,7 @@ import { createNoteCollection } from '../models/messages';
 import { RejectedError } from '../OdooError';
 import { callAction } from '../orm/callAction';
 import { findCreatedRecord } from '../orm/loadRecords';
-import { searchNestedRecords } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
 import { allowEmpty, datetime, formatDatetime } from '../orm/valueSchemas';
 import { writeRecord } from '../orm/writeRecord';
 import { correctGeneratedTimesheets } from './correctGeneratedTimesheets';

@@ -11,7 +11,8 @@ import { createFailedTemplate, createTemplate } from '../models/templateBuilders
 import { RejectedError } from '../OdooError';
 import type { FieldServiceAdapter, ServerWorksheet } from '../OdooGateway';
 import { rawRecordSchema, type RawRecord } from '../orm/RecordMapping';
-import { searchNestedRecords, type Domain } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain } from '../orm/searchRecords';
 import { writeRecord } from '../orm/writeRecord';
 import type { UpdatableRecord } from '../ServerRecord';
 import { parsePropertyDefinitions } from './parsePropertyDefinitions';

@@ -12,7 +12,8 @@ import type { TaskListing } from '../OdooGateway';
 import { openMappedRecord } from '../orm/openMappedRecord';
 import { decodeRecords } from '../orm/recordCodec';
 import type { RecordMapping } from '../orm/RecordMapping';
-import { searchNestedRecords, type Domain, type Specification } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain, Specification } from '../orm/searchRecords';
 import {
   allowEmpty,
   datetime,

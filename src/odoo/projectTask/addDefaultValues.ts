@@ -12,7 +12,8 @@ import { parseResponseValue } from '../client/parseResponseValue';
 import { ACCESS_ERROR, catchExceptions } from '../client/rpcErrors';
 import { callMethod } from '../orm/callMethod';
 import { decodeValue } from '../orm/fieldCodec';
-import { searchNestedRecords, type Domain } from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import type { Domain } from '../orm/searchRecords';
 import { NAME_SPECIFICATION, namedRecord } from '../orm/valueSchemas';
 
 /** `default_get` gives a many2one as an id, and a many2many as commands that replace the links. */

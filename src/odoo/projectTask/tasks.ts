@@ -12,13 +12,8 @@ import { callAction } from '../orm/callAction';
 import { openMappedRecord } from '../orm/openMappedRecord';
 import { decodeRecords } from '../orm/recordCodec';
 import { createSpecification, type FieldMapping, type RecordMapping } from '../orm/RecordMapping';
-import {
-  INCLUDE_ARCHIVED,
-  searchNestedRecords,
-  searchRecords,
-  type Domain,
-  type Specification,
-} from '../orm/searchRecords';
+import { searchNestedRecords } from '../orm/searchNestedRecords';
+import { INCLUDE_ARCHIVED, searchRecords, type Domain, type Specification } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, NAME_SPECIFICATION, namedRecord } from '../orm/valueSchemas';
 import type { ServerRecord } from '../ServerRecord';
 
@@ -126,7 +121,8 @@ function searchTasks(context: GatewayContext, domain: Domain): Promise<TaskRecor
     ...(hasField(context, TASK_MODEL, 'worksheet_template_id') && { worksheet_template_id: {} }),
     ...createSpecification(getMapping(context.account.serverProfile.editableTaskFields).fields),
   };
-  return searchNestedRecords(context.client, { model: TASK_MODEL, domain, specification, order: 'id' }, taskSchema);
+  const search = { model: TASK_MODEL, domain, specification, order: 'id', htmlField: 'description' };
+  return searchNestedRecords(context.client, search, taskSchema);
 }
 
 async function decodeTasks(context: GatewayContext, records: TaskRecord[]): Promise<Task[]> {

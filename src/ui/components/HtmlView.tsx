@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
-import { isHtmlWithinLimits } from '../../domain/html/parseHtml';
+import { isHtmlWithinLimits, removeExcessImages } from '../../domain/html/parseHtml';
 import { isSafeUrl } from '../../domain/links';
 import type { TaskId } from '../../domain/task';
 import { useExternalApps } from '../hooks/useExternalApps';
@@ -70,9 +70,10 @@ export const HtmlView = memo(function HtmlView({ html, taskId }: { html: string;
     [taskId],
   );
 
-  if (!isHtmlWithinLimits(html)) return <Notice tone="warning" message={t('common:html.tooLarge')} />;
-  const text = convertHtmlToText(html);
-  if (text.length > MAX_PLAIN_TEXT_LENGTH || html.split('<').length > MAX_TAG_COUNT) {
+  const shownHtml = removeExcessImages(html);
+  if (!isHtmlWithinLimits(shownHtml)) return <Notice tone="warning" message={t('common:html.tooLarge')} />;
+  const text = convertHtmlToText(shownHtml);
+  if (text.length > MAX_PLAIN_TEXT_LENGTH || shownHtml.split('<').length > MAX_TAG_COUNT) {
     return (
       <>
         <Text selectable>{text.slice(0, MAX_PLAIN_TEXT_LENGTH)}</Text>
@@ -82,7 +83,7 @@ export const HtmlView = memo(function HtmlView({ html, taskId }: { html: string;
   }
   return (
     <RenderHTML
-      source={{ html }}
+      source={{ html: shownHtml }}
       contentWidth={width}
       enableCSSInlineProcessing={false}
       ignoredDomTags={IGNORED_TAGS}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TaskDetails } from '../../../database/taskDetails';
+import { isHtmlWithinLimits } from '../../../domain/html/parseHtml';
 import { isTaskActionable } from '../../../domain/taskSummary';
 import { HtmlView } from '../../components/HtmlView';
 import { IconButton } from '../../components/IconButton';
@@ -39,7 +40,7 @@ export function TaskOverview({ details: { task, summary } }: { details: TaskDeta
         ) : (
           task.stage && <StatusLabel icon="flag-variant-outline" label={task.stage.name} />
         )}
-        {editableFields.includes('description') && (
+        {editableFields.includes('description') && isHtmlWithinLimits(task.description ?? '') && (
           <IconButton
             variant="outlined"
             icon="pencil-outline"
