@@ -20,6 +20,8 @@ export interface Pin {
 const CLUSTER_RADIUS = 88;
 /** Sites within about 50 m stay one pin, which lists them. Every further level is another pass over all sites. */
 const MAX_CLUSTER_ZOOM = 17;
+/** Without a JIT compiler, small leaves cluster faster than the default of 64 points. */
+const INDEX_NODE_SIZE = 16;
 
 export function isLocated(site: Site): site is LocatedSite {
   return site.coordinates !== null;
@@ -27,7 +29,11 @@ export function isLocated(site: Site): site is LocatedSite {
 
 /** A site without coordinates gets no pin. */
 export function createPinIndex(sites: Site[]): PinIndex {
-  const index: PinIndex = new Supercluster({ radius: CLUSTER_RADIUS, maxZoom: MAX_CLUSTER_ZOOM });
+  const index: PinIndex = new Supercluster({
+    radius: CLUSTER_RADIUS,
+    maxZoom: MAX_CLUSTER_ZOOM,
+    nodeSize: INDEX_NODE_SIZE,
+  });
   return index.load(
     sites.filter(isLocated).map((site) => ({
       type: 'Feature',
