@@ -14,7 +14,8 @@ export async function signOut(context: AccountContext): Promise<void> {
 
   await syncScheduler.resetSync(async () => {
     const { serverUrl } = await getAccount(database);
-    const sessionId = await findSessionId(secureStore);
+    // A cookie that cannot be decrypted can still be deleted.
+    const sessionId = await findSessionId(secureStore).catch(() => null);
     await storeSessionId(secureStore, null);
     // Signing out works offline, so it neither waits for the server nor fails with it.
     if (sessionId !== null) endServerSession(context, serverUrl, sessionId).catch(noop);
@@ -27,7 +28,6 @@ export async function signOut(context: AccountContext): Promise<void> {
 }
 
 async function endServerSession({ clock, fetch }: AccountContext, serverUrl: string, sessionId: string): Promise<void> {
-  const cookieStore = createMemoryCookieStore();
-  await cookieStore.setSessionId(sessionId);
+  const cookieStore = createMemoryCookieStore(sessionId);
   await destroySession(createOdooClient({ clock, fetch, serverUrl, cookieStore }));
 }

@@ -36,6 +36,6 @@ export interface RecordCollection {
    * One request creates all or none, and only worksheet rows that differ in a selection take more than one.
    */
   createRecords(records: NewRecord[]): Promise<number[]>;
-  /** Returns `null` when the record was deleted. */
+  /** Returns `null` when the record was deleted, or does not belong to `taskId`. */
   openRecord(taskId: TaskId, serverId: number): Promise<ServerRecord | null>;
 }

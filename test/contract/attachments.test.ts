@@ -16,6 +16,13 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     return { ...setup, gateway, task, newRecord, serverId };
   }
 
+  test("an id that names another task's attachment opens nothing", async () => {
+    const { gateway, office, serverId } = await setUpAttachment();
+    const { taskId: otherTaskId } = await office.createTask();
+
+    expect(await gateway.attachments.openRecord(otherTaskId, serverId)).toBeNull();
+  });
+
   test('an upload is stored with its checksum, size and caption', async () => {
     const { gateway, task, serverId } = await setUpAttachment();
 

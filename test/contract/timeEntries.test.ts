@@ -25,6 +25,14 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
 
     expect(await gateway.listTimeEntries([task.id])).toEqual([{ ...values, serverId, taskId: task.id }]);
   });
+
+  test("an id that names another task's entry opens nothing", async () => {
+    const { gateway, office, task } = await setUpGateway(fixture);
+    const [serverId] = await gateway.timeEntries.createRecords([{ id: randomUUID(), task, values: ENTRY }]);
+    const { taskId: otherTaskId } = await office.createTask();
+
+    expect(await gateway.timeEntries.openRecord(otherTaskId, serverId)).toBeNull();
+  });
 });
 
 describe.each(listFixturesWith('timesheets'))('$name adapter', (fixture) => {

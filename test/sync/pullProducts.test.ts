@@ -146,3 +146,12 @@ test('D6: an answer that is saved during a 5,000-row pull persists when the pull
   expect((await getWorksheetState(context.database, taskId, context.clock.getTime())).values.x_pressure).toBe(1.5);
   expect(await listOperations(context.database)).toMatchObject([{ entityType: 'worksheet' }]);
 });
+
+test("a variant's name tells it from the other variants", async () => {
+  const { context, office, runSync } = await createTestContext();
+  office.createRecord('product.product', { name: 'Copper pipe', default_code: 'CP-22', x_attribute_values: '22 mm' });
+
+  await runSync();
+
+  expect(await searchProducts(context.database, 'copper')).toMatchObject([{ name: 'Copper pipe (22 mm)' }]);
+});

@@ -3,6 +3,7 @@ import { editTaskDescription } from '../../src/actions/editTaskDescription';
 import { signIn } from '../../src/actions/signIn';
 import { getAccount } from '../../src/database/account';
 import { listHistoryEntries } from '../../src/database/historyEntries';
+import { listTaskStates } from '../../src/database/pull/pulledTasks';
 import { findCustomer, findTask, getTask } from '../../src/database/tasks';
 import { findTemplate } from '../../src/database/templates';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
@@ -121,4 +122,13 @@ test('the request count does not grow with the number of tasks and customers', a
   }
 
   expect(await countRequests(50)).toBe(await countRequests(1));
+});
+
+test('an assigned task template is not a task', async () => {
+  const { context, office, runSync } = await createTestContext();
+  office.updateRecord('project.task', office.createTask({}), { is_template: true });
+
+  await runSync();
+
+  expect(await listTaskStates(context.database)).toEqual([]);
 });

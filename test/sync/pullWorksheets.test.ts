@@ -118,3 +118,13 @@ test('a worksheet that the office deletes is deleted with its rows', async () =>
 
   expect(await getState()).toMatchObject({ values: { x_remark: null }, rows: [] });
 });
+
+test("a template that the technician cannot read arrives through the task's Worksheet button", async () => {
+  const { addTask, context, network, office } = await createTestContext();
+  network.denyAccess(({ model }) => model === 'worksheet.template');
+
+  const { taskId } = await addTask({ templateId: office.createTemplate({ name: 'Boiler check', fields: FIELDS }) });
+
+  const { template } = await getWorksheetState(context.database, taskId, context.clock.getTime());
+  expect(template).toMatchObject({ name: 'Boiler check', loadError: null });
+});

@@ -29,6 +29,15 @@ test('signing out offline deletes every row, every file and the cookie', async (
   expect(context.secureStore.items.size).toBe(0);
 });
 
+test('signing out works when the cookie cannot be read', async () => {
+  const { context } = await createTestContext();
+  context.secureStore.getItem = () => Promise.reject(new Error('Could not decrypt the value'));
+
+  await signOut(context);
+
+  expect(await listNonEmptyTables(context.database)).toEqual([]);
+});
+
 test('a sync in progress stores nothing after the sign-out', async () => {
   const { context, network, runSync } = await createTestContext({ hasSampleData: true });
   const heldRequest = network.holdRequest(({ model }) => model === 'mail.message');

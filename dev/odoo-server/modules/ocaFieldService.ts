@@ -6,18 +6,26 @@ import { defineMethod, type Field, type ModelDefinition, type StoredRecord, type
 import { OdooException, USER_ERROR, VALIDATION_ERROR } from '../orm/OdooException';
 import { addModels, filterRecords, getModel } from '../orm/registry';
 import { createRecord, deleteRecord, updateRecord } from '../orm/writeRecords';
-import { createModuleRecord, defineReferenceModel, NAME_FIELD } from './base';
+import { COMPANY_FIELD, createModuleRecord, defineReferenceModel, NAME_FIELD } from './base';
 import { THREAD_METHODS } from './mail';
 
 const NEW_STAGE_ID = 1;
 export const COMPLETED_STAGE_ID = 2;
 export const CANCELLED_STAGE_ID = 3;
 
-const PARTNER_FIELDS: Record<string, Field> = {
-  partner_id: { type: 'many2one', string: 'Related Partner', relation: 'res.partner', required: true },
-  name: { type: 'char', string: 'Name', related: 'partner_id.name' },
-  display_name: { type: 'char', string: 'Display Name', related: 'partner_id.display_name' },
-};
+/** Defines a model that extends a partner. Technicians belong to company 1, and cannot read the records of another. */
+function definePartnerModel(name: string, label: string, fields: Record<string, Field>): ModelDefinition {
+  return {
+    ...defineReferenceModel(name, label, {
+      partner_id: { type: 'many2one', string: 'Related Partner', relation: 'res.partner', required: true },
+      name: { type: 'char', string: 'Name', related: 'partner_id.name' },
+      display_name: { type: 'char', string: 'Display Name', related: 'partner_id.display_name' },
+      company_id: COMPANY_FIELD,
+      ...fields,
+    }),
+    isAllowed: (_, record) => record.company_id === 1,
+  };
+}
 
 const REFERENCE_MODELS = [
   defineReferenceModel('fsm.stage', 'Field Service Stage', {
@@ -25,12 +33,10 @@ const REFERENCE_MODELS = [
     stage_type: { type: 'char', string: 'Apply on', getDefault: () => 'order' },
     is_closed: { type: 'boolean', string: 'Is a close stage' },
   }),
-  defineReferenceModel('fsm.person', 'Field Service Worker', {
-    ...PARTNER_FIELDS,
+  definePartnerModel('fsm.person', 'Field Service Worker', {
     user_ids: { type: 'one2many', string: 'Users', relation: 'res.users', related: 'partner_id.user_ids' },
   }),
-  defineReferenceModel('fsm.location', 'Field Service Location', {
-    ...PARTNER_FIELDS,
+  definePartnerModel('fsm.location', 'Field Service Location', {
     owner_id: { type: 'many2one', string: 'Related Owner', relation: 'res.partner', required: true },
     direction: { type: 'html', string: 'Direction' },
   }),

@@ -69,6 +69,8 @@ const TASK: ModelDefinition = {
       definition_record: 'project_id',
       definition_record_field: 'task_properties_definition',
     },
+    is_template: { type: 'boolean', string: 'Is Template' },
+    has_template_ancestor: { type: 'boolean', string: 'Has Template Ancestor', related: 'is_template' },
     date_deadline: { type: 'datetime', string: 'Deadline' },
     state: {
       type: 'selection',

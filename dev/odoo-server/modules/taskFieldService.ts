@@ -66,13 +66,23 @@ const COMPLETION_METHOD = defineMethod<{ ids: number[]; stop_running_timers?: bo
   },
 );
 
+/** Follows public clients of Enterprise. The test addon does not have it. */
+const WORKSHEET_METHOD = defineMethod<{ ids: number[] }>(['ids'], (environment, model, { ids: [id] }) => {
+  const template = getRecord(environment, TEMPLATE.name, getRecord(environment, model, id).worksheet_template_id);
+  return getRecord(environment, 'ir.actions.act_window', template.action_id);
+});
+
 /** Field Service on `project.task` (Odoo 17.0 to saas-19.1), as test/odoo-addon defines it for real servers. */
 export function installTaskFieldService(environment: Environment): void {
   addModels(environment, TEMPLATE);
   getModel(environment, 'project.project').fields.is_fsm = { type: 'boolean', string: 'Field Service' };
   const taskModel = getModel(environment, 'project.task');
   taskModel.fields = { ...taskModel.fields, ...TASK_FIELDS };
-  taskModel.methods = { ...taskModel.methods, action_fsm_validate: COMPLETION_METHOD };
+  taskModel.methods = {
+    ...taskModel.methods,
+    action_fsm_validate: COMPLETION_METHOD,
+    action_fsm_worksheet: WORKSHEET_METHOD,
+  };
 
   const project_ids = [createRecord(environment, 'project.project', { name: 'Field Service', is_fsm: true })];
   STAGE_NAMES.forEach((name, sequence) => {
@@ -88,4 +98,5 @@ export function uninstallTaskFieldService(environment: Environment): void {
   const taskModel = getModel(environment, 'project.task');
   for (const fieldName of Object.keys(TASK_FIELDS)) delete taskModel.fields[fieldName];
   delete taskModel.methods?.action_fsm_validate;
+  delete taskModel.methods?.action_fsm_worksheet;
 }

@@ -1,6 +1,6 @@
 import { byteLength } from 'base64-js';
 
-import { checkRecordAccess } from './access';
+import { checkModelAccess, checkRecordAccess } from './access';
 import type { Environment } from './Environment';
 import { getFieldValue, getNamePair } from './getFieldValue';
 import type { Model, StoredRecord, Values } from './Model';
@@ -32,6 +32,7 @@ function mapRecords(
     const values: Values = { id: record.id };
     for (const { fieldName, relation } of fields) {
       const value = readValue(environment, model, record, fieldName);
+      if (relation && Array.isArray(value)) checkModelAccess(environment, getModel(environment, relation), 'read');
       values[fieldName] = relation && value ? formatRelation(fieldName, relation, value) : value;
     }
     return values;

@@ -5,8 +5,8 @@ export interface CookieStore {
 }
 
 /** Returns a store for a session that is not persisted, such as one whose sign-in is not complete. */
-export function createMemoryCookieStore(): CookieStore {
-  let storedSessionId: string | null = null;
+export function createMemoryCookieStore(initialSessionId: string | null = null): CookieStore {
+  let storedSessionId = initialSessionId;
   return {
     getSessionId: async () => storedSessionId,
     setSessionId: async (sessionId) => {

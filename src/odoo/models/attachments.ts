@@ -27,6 +27,13 @@ function decodeAttachment(attachment: z.infer<typeof attachmentSchema>): Pick<Ta
   };
 }
 
+function getAttachmentDomain(context: GatewayContext, taskIds: TaskId[]): Domain {
+  return [
+    ['res_model', '=', context.account.serverProfile.taskModel],
+    ['res_id', 'in', getTaskRecordIds(context, taskIds)],
+  ];
+}
+
 export function createAttachmentCollection(context: GatewayContext): RecordCollection {
   // A server without `datas` takes base64 in `raw`. One that has it would store that text as the content.
   const contentField = hasField(context, MODEL, 'datas') ? 'datas' : 'raw';
@@ -49,18 +56,15 @@ export function createAttachmentCollection(context: GatewayContext): RecordColle
       res_model: context.account.serverProfile.taskModel,
       res_id: getTaskRecordId(context, task.id),
     }),
+    getTaskDomain: (taskId) => getAttachmentDomain(context, [taskId]),
   });
 }
 
 export async function listDocuments(context: GatewayContext, taskIds: TaskId[]): Promise<TaskDocument[]> {
   if (taskIds.length === 0) return [];
   const { taskModel } = context.account.serverProfile;
-  const domain: Domain = [
-    ['res_model', '=', taskModel],
-    ['res_id', 'in', getTaskRecordIds(context, taskIds)],
-    // An attachment that is a link has no content.
-    ['file_size', '>', 0],
-  ];
+  // An attachment that is a link has no content.
+  const domain: Domain = [...getAttachmentDomain(context, taskIds), ['file_size', '>', 0]];
   const attachments = await searchRecords(context.client, { model: MODEL, domain, order: 'id' }, attachmentSchema);
   return attachments.map((attachment) => ({
     ...decodeAttachment(attachment),

@@ -1,9 +1,9 @@
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Customer } from '../../domain/customer';
 import { hasField, type GatewayContext } from '../GatewayContext';
-import { INCLUDE_ARCHIVED, searchRecords } from '../orm/searchRecords';
+import { readRecords } from '../orm/searchRecords';
 import { allowEmpty, optionalText, reference } from '../orm/valueSchemas';
 
 const MODEL = 'res.partner';
@@ -34,17 +34,9 @@ export async function readCustomers(
   partnerReferences: PartnerReference[],
 ): Promise<Customer[]> {
   const references = uniqBy(partnerReferences, ({ id }) => id);
-  if (references.length === 0) return [];
-  const partners = await searchRecords(
-    context.client,
-    {
-      model: MODEL,
-      domain: [['id', 'in', references.map(({ id }) => id)]],
-      context: INCLUDE_ARCHIVED,
-      absentFields: hasField(context, MODEL, 'mobile') ? [] : ['mobile'],
-    },
-    partnerSchema,
-  );
+  const absentFields = hasField(context, MODEL, 'mobile') ? [] : ['mobile'];
+  const partnerIds = references.map(({ id }) => id);
+  const partners = await readRecords(context.client, { model: MODEL, absentFields }, partnerIds, partnerSchema);
   const partnersById = new Map(partners.map((partner) => [partner.id, partner]));
   return references.map((partnerReference) =>
     decodeCustomer(partnerReference, partnersById.get(partnerReference.id) ?? {}),
@@ -72,11 +64,7 @@ export async function readCommercialIds(
   { client }: GatewayContext,
   partnerIds: number[],
 ): Promise<Map<number, number>> {
-  if (partnerIds.length === 0) return new Map();
-  const partners = await searchRecords(
-    client,
-    { model: MODEL, domain: [['id', 'in', uniq(partnerIds)]], context: INCLUDE_ARCHIVED },
-    partnerSchema.pick({ id: true, commercial_partner_id: true }),
-  );
+  const recordSchema = partnerSchema.pick({ id: true, commercial_partner_id: true });
+  const partners = await readRecords(client, { model: MODEL }, partnerIds, recordSchema);
   return new Map(partners.map((partner) => [partner.id, partner.commercial_partner_id?.id ?? partner.id]));
 }

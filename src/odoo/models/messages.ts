@@ -23,6 +23,13 @@ const messageSchema = z.object({
   email_from: optionalText,
 });
 
+export function getMessageDomain(context: GatewayContext, taskIds: TaskId[]): Domain {
+  return [
+    ['model', '=', context.account.serverProfile.taskModel],
+    ['res_id', 'in', getTaskRecordIds(context, taskIds)],
+  ];
+}
+
 /** A message that is created directly, unlike one from `message_post`, notifies nobody. */
 export function createNoteCollection(context: GatewayContext): RecordCollection {
   return createRecordCollection(context.client, {
@@ -36,6 +43,7 @@ export function createNoteCollection(context: GatewayContext): RecordCollection 
       message_type: 'comment',
       'subtype_id/id': 'mail.mt_note',
     }),
+    getTaskDomain: (taskId) => getMessageDomain(context, [taskId]),
   });
 }
 
@@ -43,11 +51,7 @@ export function createNoteCollection(context: GatewayContext): RecordCollection 
 export async function listMessages(context: GatewayContext, taskIds: TaskId[]): Promise<Message[]> {
   if (taskIds.length === 0) return [];
   const { taskModel } = context.account.serverProfile;
-  const domain: Domain = [
-    ['model', '=', taskModel],
-    ['res_id', 'in', getTaskRecordIds(context, taskIds)],
-    ['message_type', 'in', ['comment', 'email']],
-  ];
+  const domain: Domain = [...getMessageDomain(context, taskIds), ['message_type', 'in', ['comment', 'email']]];
   const specification = { res_id: {}, body: {}, date: {}, author_id: NAME_SPECIFICATION, email_from: {} };
   const search = { model: MODEL, domain, specification, order: 'id', htmlField: 'body' };
   const messages = await searchNestedRecords(context.client, search, messageSchema);

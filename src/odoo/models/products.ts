@@ -17,7 +17,8 @@ const MODEL = 'product.product';
 
 const productSchema = z.object({
   id: z.number(),
-  name: z.string(),
+  // The variants of a product share their `name`.
+  display_name: z.string(),
   barcode: optionalText,
   default_code: optionalText,
   active: z.boolean(),
@@ -31,11 +32,11 @@ export async function listProducts(
   client: OdooClient,
   pageRequest: PageRequest,
 ): Promise<Page<Product & { isArchived: boolean }>> {
-  const context = pageRequest.changedSince === null ? {} : INCLUDE_ARCHIVED;
+  const context = { display_default_code: false, ...(pageRequest.changedSince !== null && INCLUDE_ARCHIVED) };
   const page = await searchPage(client, { model: MODEL, domain: [], context }, pageRequest, productSchema);
   const items = page.items.map((product) => ({
     id: product.id,
-    name: product.name,
+    name: product.display_name,
     barcode: product.barcode,
     internalReference: product.default_code,
     isArchived: !product.active,

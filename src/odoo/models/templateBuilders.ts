@@ -1,5 +1,6 @@
 import type { FieldDefinition } from '../../domain/field';
 import type { TemplateField, TemplateLayout, WorksheetTemplate } from '../../domain/worksheet/template';
+import { computeJsonHash } from '../computeJsonHash';
 import type { GatewayContext } from '../GatewayContext';
 
 /** Returns a field that is visible, editable and optional unless `attributes` says otherwise. */
@@ -9,12 +10,12 @@ export function createTemplateField(attributes: FieldDefinition & Partial<Templa
 
 /** Returns a template whose answers are stored on the job itself. Its version is the hash of `layout`. */
 export async function createTemplate(
-  { account, crypto }: GatewayContext,
+  context: GatewayContext,
   { id, name }: Pick<WorksheetTemplate, 'id' | 'name'>,
   layout: TemplateLayout,
 ): Promise<WorksheetTemplate> {
-  const version = await crypto.computeSha1(new TextEncoder().encode(JSON.stringify(layout)));
-  return { ...layout, id, name, version, answerModel: account.serverProfile.taskModel, loadError: null };
+  const version = await computeJsonHash(context, layout);
+  return { ...layout, id, name, version, answerModel: context.account.serverProfile.taskModel, loadError: null };
 }
 
 export function createFailedTemplate(id: string, loadError: string): WorksheetTemplate {

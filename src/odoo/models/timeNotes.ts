@@ -5,12 +5,11 @@ import { RECORD_FIELDS } from '../../domain/recordFields';
 import { createTaskId, type TaskId } from '../../domain/task';
 import type { TimeEntryValues } from '../../domain/timeEntry';
 import type { GatewayContext } from '../GatewayContext';
-import { getTaskRecordIds } from '../getTaskRecordId';
 import { RejectedError } from '../OdooError';
 import type { ServerTimeEntry } from '../OdooGateway';
 import { searchRecords, type Domain } from '../orm/searchRecords';
 import type { RecordCollection } from '../ServerRecord';
-import { createNoteCollection } from './messages';
+import { createNoteCollection, getMessageDomain } from './messages';
 import { decodeTimesheet, formatTimesheetName } from './timesheets';
 
 /** The format is the same in every language, so that the office can search for it and the app can read it back. */
@@ -59,8 +58,7 @@ export async function listTimeNotes(context: GatewayContext, taskIds: TaskId[]):
   if (taskIds.length === 0) return [];
   const { userId, serverProfile } = context.account;
   const domain: Domain = [
-    ['model', '=', serverProfile.taskModel],
-    ['res_id', 'in', getTaskRecordIds(context, taskIds)],
+    ...getMessageDomain(context, taskIds),
     ['create_uid', '=', userId],
     ['body', 'like', TIME_PREFIX],
   ];

@@ -37,6 +37,13 @@ export function formatTimesheetName({ isTravel, description }: TimeEntryValues):
   return description || EMPTY_NAME;
 }
 
+function getTimesheetDomain(context: GatewayContext, taskField: string, taskIds: TaskId[]): Domain {
+  return [
+    [taskField, 'in', getTaskRecordIds(context, taskIds)],
+    ['user_id', '=', context.account.userId],
+  ];
+}
+
 /** `taskField` is the timesheet's many2one to the job model. */
 export function createTimesheetCollection(context: GatewayContext, taskField: string): RecordCollection {
   return createRecordCollection(context.client, {
@@ -56,6 +63,7 @@ export function createTimesheetCollection(context: GatewayContext, taskField: st
       [`${taskField}/.id`]: getTaskRecordId(context, task.id),
       'project_id/.id': task.projectId ?? false,
     }),
+    getTaskDomain: (taskId) => getTimesheetDomain(context, taskField, [taskId]),
   });
 }
 
@@ -65,11 +73,8 @@ export async function listTimesheets(
   taskIds: TaskId[],
 ): Promise<ServerTimeEntry[]> {
   if (taskIds.length === 0) return [];
-  const { userId, serverProfile } = context.account;
-  const domain: Domain = [
-    [taskField, 'in', getTaskRecordIds(context, taskIds)],
-    ['user_id', '=', userId],
-  ];
+  const { serverProfile } = context.account;
+  const domain = getTimesheetDomain(context, taskField, taskIds);
   const search = { model: MODEL, domain, order: 'id', extraFields: [taskField] };
   const timesheets = await searchRecords(context.client, search, timesheetSchema.loose());
   return timesheets.map((timesheet) => ({

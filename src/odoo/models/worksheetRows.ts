@@ -37,7 +37,11 @@ export function createWorksheetRowCollection(
         serverIds.push(...(await loadRecords(context.client, model, rows, defaults)));
       return serverIds;
     },
-    openRecord: (taskId, serverId) => openMappedRecord(context, taskId, { model, fields }, [['id', '=', serverId]]),
+    openRecord: (taskId, serverId) =>
+      openMappedRecord(context, taskId, { model, fields }, [
+        ['id', '=', serverId],
+        [inverseKey, '=', worksheetServerId],
+      ]),
   };
 }
 

@@ -1,21 +1,19 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Customer } from '../../domain/customer';
 import { convertHtmlToText } from '../../domain/html/convertHtmlToText';
 import { RECORD_FIELDS } from '../../domain/recordFields';
 import { createTaskId, type Task, type TaskId } from '../../domain/task';
 import type { TimeRange } from '../../domain/time';
 import { findProbedField, hasField, type GatewayContext } from '../GatewayContext';
 import { getTaskRecordId, getTaskRecordIds } from '../getTaskRecordId';
-import { readCustomers } from '../models/customers';
 import type { TaskListing } from '../OdooGateway';
 import { callAction } from '../orm/callAction';
 import { openMappedRecord } from '../orm/openMappedRecord';
 import { decodeRecords } from '../orm/recordCodec';
 import { createSpecification, type FieldMapping, type RecordMapping } from '../orm/RecordMapping';
 import { searchNestedRecords } from '../orm/searchNestedRecords';
-import type { Domain, Specification } from '../orm/searchRecords';
+import { searchRecords, type Domain, type Specification } from '../orm/searchRecords';
 import {
   allowEmpty,
   datetime,
@@ -25,6 +23,7 @@ import {
   optionalText,
 } from '../orm/valueSchemas';
 import type { ServerRecord } from '../ServerRecord';
+import { readLocationCustomers, readLocations, type Locations } from './locations';
 
 export const ORDER_MODEL = 'fsm.order';
 
@@ -32,15 +31,11 @@ export interface OrderContext extends GatewayContext {
   findCancelledStageId(): Promise<number | null>;
 }
 
-const personSchema = z.object({ user_ids: z.array(z.number()) });
-const locationSchema = z.object({ display_name: z.string(), partner_id: z.number(), owner_id: namedRecord });
 const orderSchema = z.looseObject({
   id: z.number(),
   name: z.string(),
   is_closed: z.boolean(),
-  person_id: allowEmpty(personSchema),
-  person_ids: z.array(personSchema),
-  location_id: locationSchema,
+  location_id: allowEmpty(z.number()),
   location_directions: optionalText,
   scheduled_date_start: allowEmpty(datetime),
   scheduled_date_end: allowEmpty(datetime),
@@ -49,6 +44,11 @@ const orderSchema = z.looseObject({
 });
 
 type OrderRecord = z.infer<typeof orderSchema>;
+
+interface OrderListing {
+  orders: OrderRecord[];
+  locations: Locations;
+}
 
 export function getAssignmentDomain(userId: number): Domain {
   return ['|', ['person_id.user_ids', 'in', [userId]], ['person_ids.user_ids', 'in', [userId]]];
@@ -64,14 +64,25 @@ export async function listTasks(context: OrderContext, window: TimeRange): Promi
   const startsBeforeEnd: Domain = ['|', ['scheduled_date_start', '=', false], ['scheduled_date_start', '<', end]];
   const isOpenOrRecent: Domain = ['|', ['is_closed', '=', false], ['scheduled_date_end', '>=', start]];
   const domain = [...getAssignmentDomain(context.account.userId), ...startsBeforeEnd, ...isOpenOrRecent];
-  const orders = await searchOrders(context, domain);
-  const [tasks, customers] = await Promise.all([decodeOrders(context, orders), readSites(context, orders)]);
+  const listing = await searchOrders(context, domain);
+  const [tasks, customers] = await Promise.all([
+    decodeOrders(context, listing),
+    readLocationCustomers(context, listing.locations),
+  ]);
   return { tasks, customers };
 }
 
 export async function readTasks(context: OrderContext, taskIds: TaskId[]): Promise<Task[]> {
   if (taskIds.length === 0) return [];
-  return decodeOrders(context, await searchOrders(context, [['id', 'in', getTaskRecordIds(context, taskIds)]]));
+  const domain: Domain = [['id', 'in', getTaskRecordIds(context, taskIds)]];
+  // An order's workers can belong to another company and be unreadable, so the server decides the assignment.
+  const assignmentSearch = { model: ORDER_MODEL, domain: [...domain, ...getAssignmentDomain(context.account.userId)] };
+  const [tasks, assignedOrders] = await Promise.all([
+    searchOrders(context, domain).then((listing) => decodeOrders(context, listing)),
+    searchRecords(context.client, assignmentSearch, orderSchema.pick({ id: true })),
+  ]);
+  const assignedTaskIds = new Set(assignedOrders.map(({ id }) => createTaskId(ORDER_MODEL, id)));
+  return tasks.map((task) => (assignedTaskIds.has(task.id) ? task : { ...task, removalReason: 'reassigned' }));
 }
 
 export async function openTask(
@@ -99,13 +110,11 @@ function getMapping(context: GatewayContext, fieldKeys: string[]): RecordMapping
   return { model: ORDER_MODEL, fields: fields.filter((field) => fieldKeys.includes(field.key)) };
 }
 
-function searchOrders(context: GatewayContext, domain: Domain): Promise<OrderRecord[]> {
+async function searchOrders(context: GatewayContext, domain: Domain): Promise<OrderListing> {
   const specification: Specification = {
     name: {},
     is_closed: {},
-    person_id: { fields: { user_ids: {} } },
-    person_ids: { fields: { user_ids: {} } },
-    location_id: { fields: { display_name: {}, partner_id: {}, owner_id: NAME_SPECIFICATION } },
+    location_id: {},
     location_directions: {},
     scheduled_date_start: {},
     scheduled_date_end: {},
@@ -114,11 +123,12 @@ function searchOrders(context: GatewayContext, domain: Domain): Promise<OrderRec
     ...createSpecification(getMapping(context, context.account.serverProfile.editableTaskFields).fields),
   };
   const search = { model: ORDER_MODEL, domain, specification, order: 'id', htmlField: 'description' };
-  return searchNestedRecords(context.client, search, orderSchema);
+  const orders = await searchNestedRecords(context.client, search, orderSchema);
+  return { orders, locations: await readLocations(context, compact(orders.map((order) => order.location_id))) };
 }
 
-async function decodeOrders(context: OrderContext, orders: OrderRecord[]): Promise<Task[]> {
-  const { userId, serverProfile } = context.account;
+async function decodeOrders(context: OrderContext, { orders, locations }: OrderListing): Promise<Task[]> {
+  const { serverProfile } = context.account;
   const [decodedOrders, cancelledStageId] = await Promise.all([
     decodeRecords(context, getMapping(context, serverProfile.editableTaskFields), orders),
     orders.some((order) => order.is_closed) ? context.findCancelledStageId() : null,
@@ -126,12 +136,12 @@ async function decodeOrders(context: OrderContext, orders: OrderRecord[]): Promi
   return decodedOrders.map(({ record: order, values }) => {
     const stage = values.stage as Task['stage'];
     const closedStatus = stage?.id === cancelledStageId ? 'cancelled' : 'done';
-    const isAssigned = [order.person_id, ...order.person_ids].some((person) => person?.user_ids.includes(userId));
+    const location = order.location_id === null ? null : locations.get(order.location_id);
     return {
       id: createTaskId(ORDER_MODEL, order.id),
       name: getOrderTitle(order),
       projectId: order.project_id ?? null,
-      customerId: order.location_id.partner_id,
+      customerId: location?.partner_id.id ?? null,
       plannedStart: order.scheduled_date_start,
       plannedEnd: order.scheduled_date_end,
       status: order.is_closed ? closedStatus : 'open',
@@ -141,7 +151,7 @@ async function decodeOrders(context: OrderContext, orders: OrderRecord[]): Promi
       signature: (values.signature ?? null) as Task['signature'],
       // Every order has activities of its own, so it is its own template.
       templateId: createTaskId(ORDER_MODEL, order.id),
-      removalReason: isAssigned ? null : 'reassigned',
+      removalReason: null,
     };
   });
 }
@@ -149,29 +159,4 @@ async function decodeOrders(context: OrderContext, orders: OrderRecord[]): Promi
 /** The field is HTML in 17.0 and 19.0. In 18.0 it is a char field, which keeps the HTML of an upgraded database. */
 function decodeDirections(directions: string | null): string | null {
   return directions?.startsWith('<') ? convertHtmlToText(directions) || null : directions;
-}
-
-/** The customer of an order is its location. The locations of one owner share their history and equipment. */
-async function readSites(context: GatewayContext, orders: OrderRecord[]): Promise<Customer[]> {
-  const locations = uniqBy(
-    orders.map((order) => order.location_id),
-    (location) => location.partner_id,
-  );
-  const references = locations.flatMap((location) => [
-    { id: location.partner_id, name: location.display_name },
-    location.owner_id,
-  ]);
-  const partners = new Map((await readCustomers(context, references)).map((partner) => [partner.id, partner]));
-  const sites = locations.map((location) => {
-    const site = partners.get(location.partner_id);
-    const owner = partners.get(location.owner_id.id);
-    if (!site || !owner) return null;
-    return {
-      ...site,
-      commercialId: owner.commercialId,
-      phone: site.phone ?? owner.phone,
-      email: site.email ?? owner.email,
-    };
-  });
-  return compact(sites);
 }

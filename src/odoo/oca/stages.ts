@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import type { Stage } from '../../domain/task';
 import type { OdooClient } from '../client/OdooClient';
-import { catchExceptions, VALUE_ERROR } from '../client/rpcErrors';
-import { callMethod } from '../orm/callMethod';
+import { findRecordByExternalId } from '../orm/findRecordByExternalId';
 import { searchRecords, type Domain } from '../orm/searchRecords';
 
 /** Lists the open stages. An order is closed through `action_complete`, never by writing its stage. */
@@ -19,12 +18,5 @@ export async function listStages(client: OdooClient): Promise<Stage[]> {
 
 /** Only its external id tells the cancelled stage from the other closed stages. */
 export async function findCancelledStageId(client: OdooClient): Promise<number | null> {
-  const call = {
-    model: 'ir.model.data',
-    method: 'check_object_reference',
-    args: ['fieldservice', 'fsm_stage_cancelled'],
-  };
-  const resultSchema = z.tuple([z.string(), z.union([z.number(), z.literal(false)])]);
-  const result = await catchExceptions([VALUE_ERROR], callMethod(client, call, resultSchema));
-  return result?.[1] || null;
+  return (await findRecordByExternalId(client, 'fieldservice', 'fsm_stage_cancelled'))?.id ?? null;
 }

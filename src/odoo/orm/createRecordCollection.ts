@@ -5,7 +5,7 @@ import type { Task, TaskId } from '../../domain/task';
 import type { OdooClient } from '../client/OdooClient';
 import type { RecordCollection, UpdatableRecord } from '../ServerRecord';
 import { loadRecords, type LoadRow } from './loadRecords';
-import { searchRecords } from './searchRecords';
+import { searchRecords, type Domain } from './searchRecords';
 import { deleteRecord, writeRecord } from './writeRecord';
 
 type Cells = LoadRow['cells'];
@@ -21,6 +21,8 @@ export interface CollectionDefinition<RecordSchema extends z.ZodObject> {
   rewrittenFields?: UpdatableRecord['rewrittenFields'];
   /** Returns the cells that a new record has besides its values, such as its link to `task`. */
   getCreationCells(task: Task): Cells;
+  /** Selects the records of a task. After the database is restored from a backup, an id alone can name any record. */
+  getTaskDomain(taskId: TaskId): Domain;
 }
 
 export function createRecordCollection<RecordSchema extends z.ZodObject>(
@@ -32,6 +34,7 @@ export function createRecordCollection<RecordSchema extends z.ZodObject>(
     encodeValues,
     rewrittenFields,
     getCreationCells,
+    getTaskDomain,
   }: CollectionDefinition<RecordSchema>,
 ): RecordCollection {
   const specification = Object.fromEntries(Object.keys(recordSchema.shape).map((fieldName) => [fieldName, {}]));
@@ -48,7 +51,8 @@ export function createRecordCollection<RecordSchema extends z.ZodObject>(
     },
 
     async openRecord(taskId, serverId) {
-      const [record] = await searchRecords(client, { model, domain: [['id', '=', serverId]] }, recordSchema);
+      const domain: Domain = [['id', '=', serverId], ...getTaskDomain(taskId)];
+      const [record] = await searchRecords(client, { model, domain }, recordSchema);
       if (!record) return null;
       const readValues = decodeValues(record);
       return {

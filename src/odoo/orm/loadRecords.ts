@@ -2,10 +2,10 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { OdooClient } from '../client/OdooClient';
-import { catchExceptions, VALUE_ERROR } from '../client/rpcErrors';
 import { RejectedError, RetryableError } from '../OdooError';
 import type { CreatedRecord } from '../ServerRecord';
 import { callMethod, type MethodCall } from './callMethod';
+import { findRecordByExternalId } from './findRecordByExternalId';
 import { searchRecords } from './searchRecords';
 import { reference } from './valueSchemas';
 import { deleteRecord, KEEP_IMAGES_UNCHANGED } from './writeRecord';
@@ -65,18 +65,11 @@ export async function loadRecords(
   throw new RejectedError({ reason: 'server', message });
 }
 
-/** Finds the record that `loadRecords` created for `id`. A deleted and an unreadable record both give `null`. */
+/** Finds the record that `loadRecords` created for `id`. */
 export async function findCreatedRecord(client: OdooClient, id: string): Promise<CreatedRecord | null> {
-  const call = {
-    model: 'ir.model.data',
-    method: 'check_object_reference',
-    args: [EXTERNAL_ID_MODULE, getExternalName(id)],
-  };
-  const resultSchema = z.tuple([z.string(), z.union([z.number(), z.literal(false)])]);
-  const result = await catchExceptions([VALUE_ERROR], callMethod(client, call, resultSchema));
-  if (!result) return null;
-  const [model, serverId] = result;
-  return serverId ? { serverId, deleteUnlessEdited: () => deleteUnlessEdited(client, model, serverId) } : null;
+  const record = await findRecordByExternalId(client, EXTERNAL_ID_MODULE, getExternalName(id));
+  if (!record) return null;
+  return { serverId: record.id, deleteUnlessEdited: () => deleteUnlessEdited(client, record.model, record.id) };
 }
 
 async function deleteUnlessEdited(client: OdooClient, model: string, serverId: number): Promise<void> {

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { OdooClient } from '../client/OdooClient';
@@ -43,6 +43,18 @@ export function searchRecords<RecordSchema extends z.ZodObject>(
   recordSchema: RecordSchema,
 ): Promise<z.output<RecordSchema>[]> {
   return callMethod(client, createSearchCall(search, recordSchema), z.array(recordSchema));
+}
+
+/** Reads the readable records among `ids`, archived ones included. It sends no request for no ids. */
+export async function readRecords<RecordSchema extends z.ZodObject>(
+  client: OdooClient,
+  search: Pick<FlatSearch, 'model' | 'absentFields'>,
+  ids: number[],
+  recordSchema: RecordSchema,
+): Promise<z.output<RecordSchema>[]> {
+  if (ids.length === 0) return [];
+  const domain: Domain = [['id', 'in', uniq(ids)]];
+  return searchRecords(client, { ...search, domain, context: INCLUDE_ARCHIVED }, recordSchema);
 }
 
 export function countRecords(client: OdooClient, model: string, domain: Domain): Promise<number> {

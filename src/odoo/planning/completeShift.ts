@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Task } from '../../domain/task';
 import type { TimeEntry } from '../../domain/timeEntry';
+import { computeJsonHash } from '../computeJsonHash';
 import type { GatewayContext } from '../GatewayContext';
 import { getTaskRecordId } from '../getTaskRecordId';
 import { createNoteCollection } from '../models/messages';
@@ -85,8 +86,8 @@ async function writePeriod(context: GatewayContext, task: Task, period: WorkingP
   if (formatPeriod(storedPeriod) !== formatPeriod(period)) throw new RejectedError({ reason: 'notConfirmed' });
 }
 
-function getNoteId({ account, crypto }: GatewayContext, task: Task, key: unknown): Promise<string> {
-  return crypto.computeSha1(new TextEncoder().encode(JSON.stringify([task.id, account.userId, key])));
+function getNoteId(context: GatewayContext, task: Task, key: unknown): Promise<string> {
+  return computeJsonHash(context, [task.id, context.account.userId, key]);
 }
 
 /**

@@ -1,13 +1,11 @@
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createTaskId } from '../../domain/task';
 import type { Timestamp } from '../../domain/time';
 import { hasField, type GatewayContext } from '../GatewayContext';
 import type { ReadAnswers } from '../models/createAnswerReader';
-import { readCommercialIds } from '../models/customers';
+import { readHistoryEntries } from '../models/readHistoryEntries';
 import type { Page, PageRequest, ServerHistoryEntry } from '../OdooGateway';
-import { readRecordNames } from '../orm/readRecordNames';
 import { searchPage } from '../orm/searchPage';
 import type { Domain } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, optionalText, reference } from '../orm/valueSchemas';
@@ -38,30 +36,13 @@ export async function listHistory(
   const absentFields = hasField(context, SHIFT_MODEL, 'worksheet_template_id') ? [] : ['worksheet_template_id'];
   const search = { model: SHIFT_MODEL, domain, absentFields };
   const page = await searchPage(context.client, search, pageRequest, pastShiftSchema);
-  const shifts = page.items.map((shift) => ({
-    ...shift,
+  const tasks = page.items.map((shift) => ({
     id: createTaskId(SHIFT_MODEL, shift.id),
-    templateId: shift.worksheet_template_id ? createPropertyTemplateId(shift.worksheet_template_id.id) : null,
-  }));
-  const [answersByTask, commercialIdsByPartner, resourceNames] = await Promise.all([
-    readAnswers(shifts),
-    readCommercialIds(
-      context,
-      shifts.map((shift) => shift.partner_id.id),
-    ),
-    readRecordNames(
-      context.client,
-      'resource.resource',
-      shifts.flatMap((shift) => shift.resource_ids),
-    ),
-  ]);
-  const items = shifts.map((shift) => ({
-    taskId: shift.id,
-    commercialId: commercialIdsByPartner.get(shift.partner_id.id) ?? shift.partner_id.id,
-    performedAt: shift.start_datetime,
     name: getShiftTitle(context, shift),
-    technicianName: compact(shift.resource_ids.map((id) => resourceNames.get(id))).join(', ') || null,
-    answers: answersByTask.get(shift.id) ?? [],
+    templateId: shift.worksheet_template_id ? createPropertyTemplateId(shift.worksheet_template_id.id) : null,
+    partnerId: shift.partner_id.id,
+    performedAt: shift.start_datetime,
+    assigneeIds: shift.resource_ids,
   }));
-  return { ...page, items };
+  return { ...page, items: await readHistoryEntries(context, readAnswers, 'resource.resource', tasks) };
 }

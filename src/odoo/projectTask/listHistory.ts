@@ -1,13 +1,11 @@
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createTaskId } from '../../domain/task';
 import type { Timestamp } from '../../domain/time';
 import { hasField, type GatewayContext } from '../GatewayContext';
 import type { ReadAnswers } from '../models/createAnswerReader';
-import { readCommercialIds } from '../models/customers';
+import { readHistoryEntries } from '../models/readHistoryEntries';
 import type { Page, PageRequest, ServerHistoryEntry } from '../OdooGateway';
-import { readRecordNames } from '../orm/readRecordNames';
 import { searchPage } from '../orm/searchPage';
 import { INCLUDE_ARCHIVED, type Domain } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, reference } from '../orm/valueSchemas';
@@ -38,32 +36,14 @@ export async function listHistory(
   };
   const page = await searchPage(context.client, search, pageRequest, pastTaskSchema);
   const tasks = page.items.map((record) => ({
-    ...record,
     id: createTaskId(TASK_MODEL, record.id),
+    name: record.name,
     templateId: record.worksheet_template_id?.id.toString() ?? null,
+    partnerId: record.partner_id.id,
+    performedAt: record.planned_date_begin ?? record.write_date,
+    assigneeIds: record.user_ids,
   }));
-
-  const [answersByTask, commercialIdsByPartner, userNames] = await Promise.all([
-    readAnswers(tasks),
-    readCommercialIds(
-      context,
-      tasks.map((task) => task.partner_id.id),
-    ),
-    readRecordNames(
-      context.client,
-      'res.users',
-      tasks.flatMap((task) => task.user_ids),
-    ),
-  ]);
-  const items = tasks.map((task) => ({
-    taskId: task.id,
-    commercialId: commercialIdsByPartner.get(task.partner_id.id) ?? task.partner_id.id,
-    performedAt: task.planned_date_begin ?? task.write_date,
-    name: task.name,
-    technicianName: compact(task.user_ids.map((userId) => userNames.get(userId))).join(', ') || null,
-    answers: answersByTask.get(task.id) ?? [],
-  }));
-  return { ...page, items };
+  return { ...page, items: await readHistoryEntries(context, readAnswers, 'res.users', tasks) };
 }
 
 function getHistoryDomain(commercialIds: number[], since: Timestamp): Domain {

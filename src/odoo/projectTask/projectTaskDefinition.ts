@@ -14,6 +14,7 @@ import {
   openTask,
   readTasks,
   TASK_MODEL,
+  TASK_TEMPLATE_FLAGS,
   WORKSHEET_FIELDS,
 } from './tasks';
 import { listWorksheets, openWorksheet } from './worksheets';
@@ -23,7 +24,7 @@ export const projectTaskDefinition: AdapterDefinition = {
   taskModel: TASK_MODEL,
 
   probedFields: {
-    [TASK_MODEL]: ['is_fsm', ...WORKSHEET_FIELDS],
+    [TASK_MODEL]: ['is_fsm', ...WORKSHEET_FIELDS, ...TASK_TEMPLATE_FLAGS],
     'product.product': ['fsm_quantity'],
     'stock.lot': ['partner_ids'],
   },

@@ -1,18 +1,17 @@
-import { memoize, merge, once, pick } from 'es-toolkit';
+import { memoize, merge, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { WorksheetTemplate } from '../../domain/worksheet/template';
 import type { OdooClient } from '../client/OdooClient';
-import { readRoute } from '../client/sendRpc';
+import { computeJsonHash } from '../computeJsonHash';
 import { parseFormView } from '../formView/parseFormView';
 import type { GatewayContext } from '../GatewayContext';
+import { createFailedTemplate } from '../models/templateBuilders';
 import { RejectedError } from '../OdooError';
 import { callMethod } from '../orm/callMethod';
-import { INCLUDE_ARCHIVED, searchRecords } from '../orm/searchRecords';
-import { allowEmpty, reference } from '../orm/valueSchemas';
 import { addDefaultValues } from './addDefaultValues';
-
-const templateSchema = z.object({ id: z.number(), name: z.string(), action_id: allowEmpty(reference) });
+import { createAnswerModelReader } from './createAnswerModelReader';
+import { disableDeniedFields, listDeniedModels } from './deniedFields';
 
 /** Odoo 17 has no `fields` level. */
 const modelSchema = z.union([
@@ -25,8 +24,6 @@ const viewsSchema = z.object({
   models: z.record(z.string(), modelSchema),
 });
 
-type TemplateRecord = z.infer<typeof templateSchema>;
-
 export async function readTemplates(
   context: GatewayContext,
   templateIds: string[],
@@ -34,44 +31,17 @@ export async function readTemplates(
 ): Promise<WorksheetTemplate[]> {
   const knownTemplates = storedTemplates.filter((template) => template.loadError === null);
   const unknownIds = templateIds.filter((id) => !knownTemplates.some((template) => template.id === id));
-  const listRecordsOnce = once(() =>
-    searchRecords(
-      context.client,
-      { model: 'worksheet.template', domain: [['id', 'in', unknownIds.map(Number)]], context: INCLUDE_ARCHIVED },
-      templateSchema,
-    ),
-  );
+  const readAnswerModel = createAnswerModelReader(context, unknownIds);
+
+  async function readTemplate(id: string): Promise<WorksheetTemplate> {
+    const knownTemplate = knownTemplates.find((template) => template.id === id);
+    if (knownTemplate) return readLayout(context, knownTemplate);
+    return readLayout(context, { ...(await readAnswerModel(id)), id, version: '', sections: [], loadError: null });
+  }
 
   return Promise.all(
-    templateIds.map(async (id) => {
-      try {
-        const knownTemplate = knownTemplates.find((template) => template.id === id);
-        return await readLayout(
-          context,
-          knownTemplate ?? (await discoverTemplate(context, id, await listRecordsOnce())),
-        );
-      } catch (error) {
-        return { id, name: '', version: '', answerModel: null, sections: [], loadError: getLoadError(error) };
-      }
-    }),
+    templateIds.map((id) => readTemplate(id).catch((error) => createFailedTemplate(id, getLoadError(error)))),
   );
-}
-
-/** A technician cannot read `ir.model`, so the name of the answer model comes from the template's window action. */
-async function discoverTemplate(
-  { client }: GatewayContext,
-  id: string,
-  records: TemplateRecord[],
-): Promise<WorksheetTemplate> {
-  const record = records.find((candidate) => String(candidate.id) === id);
-  if (!record?.action_id) throw new RangeError(`worksheet.template ${id} is unreadable or has no action_id`);
-  const action = await readRoute(
-    client,
-    '/web/action/load',
-    { action_id: record.action_id.id },
-    z.object({ res_model: z.string() }),
-  );
-  return { id, name: record.name, version: '', answerModel: action.res_model, sections: [], loadError: null };
 }
 
 /** Returns `template` itself when its view and its fields are unchanged. */
@@ -86,14 +56,18 @@ async function readLayout(context: GatewayContext, template: WorksheetTemplate):
     isNewTemplate && getDependencies(model),
   ]);
   const { arch } = views.form;
-  const version = await context.crypto.computeSha1(new TextEncoder().encode(JSON.stringify([arch, models])));
+  const version = await computeJsonHash(context, [arch, models]);
   if (version === template.version) return template;
 
   for (const [modelName, description] of Object.entries(models)) {
     merge(description.fields, pick(await getDependencies(modelName), Object.keys(description.fields)));
   }
   const layout = parseFormView({ arch, fields: models[model]?.fields ?? {}, models, userId: context.account.userId });
-  return { ...template, version, ...(await addDefaultValues(context.client, model, layout)) };
+  const [layoutWithDefaults, deniedModels] = await Promise.all([
+    addDefaultValues(context.client, model, layout),
+    listDeniedModels(context.client, layout),
+  ]);
+  return { ...template, version, ...disableDeniedFields(layoutWithDefaults, deniedModels) };
 }
 
 /** `get_views` leaves out `depends`, the only sign of a computed field that is stored and not read-only. */

@@ -13,7 +13,7 @@ import { openMappedRecord } from '../orm/openMappedRecord';
 import { decodeRecords } from '../orm/recordCodec';
 import { createSpecification, type FieldMapping, type RecordMapping } from '../orm/RecordMapping';
 import { searchNestedRecords } from '../orm/searchNestedRecords';
-import { INCLUDE_ARCHIVED, searchRecords, type Domain, type Specification } from '../orm/searchRecords';
+import { readRecords, type Domain, type Specification } from '../orm/searchRecords';
 import { allowEmpty, datetime, formatDatetime, NAME_SPECIFICATION, namedRecord } from '../orm/valueSchemas';
 import type { ServerRecord } from '../ServerRecord';
 
@@ -23,6 +23,9 @@ const CANCELLED_STATE = '1_canceled';
 
 /** These come from a separate module, so a server may lack them. */
 export const WORKSHEET_FIELDS = ['worksheet_template_id', 'worksheet_signature', 'worksheet_signed_by'];
+
+/** From 19.0 these mark a task that exists only to be copied. It can have assignees, and is never done. */
+export const TASK_TEMPLATE_FLAGS = ['has_template_ancestor', 'has_project_template'];
 
 const EDITABLE_FIELDS: FieldMapping[] = [
   RECORD_FIELDS.task.description,
@@ -34,6 +37,7 @@ const taskSchema = z.looseObject({
   id: z.number(),
   name: z.string(),
   active: z.boolean(),
+  is_fsm: z.boolean(),
   state: z.string(),
   fsm_done: z.boolean(),
   user_ids: z.array(z.number()),
@@ -59,6 +63,7 @@ export async function listTasks(context: GatewayContext, window: TimeRange): Pro
     ['active', '=', true],
     ...getWindowDomain(window),
   ];
+  for (const flag of listTemplateFlags(context)) domain.push([flag, '=', false]);
   const records = await searchTasks(context, domain);
   const [tasks, customers] = await Promise.all([
     decodeTasks(context, records),
@@ -85,17 +90,18 @@ export async function completeTask(context: GatewayContext, task: Task): Promise
   const recordId = getTaskRecordId(context, task.id);
   if (task.status === 'done') return;
   await callAction(client, { model: TASK_MODEL, method: 'action_fsm_validate', args: [[recordId]] }, async () => {
-    const [record] = await searchRecords(
-      client,
-      { model: TASK_MODEL, domain: [['id', '=', recordId]], context: INCLUDE_ARCHIVED },
-      taskSchema.pick({ state: true, fsm_done: true }),
-    );
+    const statusSchema = taskSchema.pick({ state: true, fsm_done: true });
+    const [record] = await readRecords(client, { model: TASK_MODEL }, [recordId], statusSchema);
     return record !== undefined && getStatus(record) === 'done';
   });
 }
 
 function getMapping(fieldKeys: string[]): RecordMapping {
   return { model: TASK_MODEL, fields: EDITABLE_FIELDS.filter((field) => fieldKeys.includes(field.key)) };
+}
+
+function listTemplateFlags(context: GatewayContext): string[] {
+  return TASK_TEMPLATE_FLAGS.filter((flag) => hasField(context, TASK_MODEL, flag));
 }
 
 function getWindowDomain(window: TimeRange): Domain {
@@ -111,6 +117,7 @@ function searchTasks(context: GatewayContext, domain: Domain): Promise<TaskRecor
   const specification: Specification = {
     name: {},
     active: {},
+    is_fsm: {},
     state: {},
     fsm_done: {},
     user_ids: {},
@@ -121,6 +128,7 @@ function searchTasks(context: GatewayContext, domain: Domain): Promise<TaskRecor
     ...(hasField(context, TASK_MODEL, 'worksheet_template_id') && { worksheet_template_id: {} }),
     ...createSpecification(getMapping(context.account.serverProfile.editableTaskFields).fields),
   };
+  for (const flag of listTemplateFlags(context)) specification[flag] = {};
   const search = { model: TASK_MODEL, domain, specification, order: 'id', htmlField: 'description' };
   return searchNestedRecords(context.client, search, taskSchema);
 }
@@ -151,6 +159,7 @@ function getStatus({ state, fsm_done: isValidated }: Pick<TaskRecord, 'state' | 
 }
 
 function getRemovalReason(record: TaskRecord, userId: number): RemovalReason | null {
-  if (!record.active) return 'archived';
+  const isTemplate = TASK_TEMPLATE_FLAGS.some((flag) => record[flag]);
+  if (!record.active || !record.is_fsm || isTemplate) return 'archived';
   return record.user_ids.includes(userId) ? null : 'reassigned';
 }

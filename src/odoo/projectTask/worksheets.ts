@@ -1,4 +1,4 @@
-import { mapKeys, uniqBy } from 'es-toolkit';
+import { mapKeys, omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createTaskId, type TaskId } from '../../domain/task';
@@ -16,6 +16,7 @@ import { searchNestedRecords } from '../orm/searchNestedRecords';
 import type { Domain, Specification } from '../orm/searchRecords';
 import { NAME_SPECIFICATION, namedRecord } from '../orm/valueSchemas';
 import type { ServerRecord } from '../ServerRecord';
+import { deleteSurplusWorksheet, getWorksheetCreationId, type WorksheetRecord } from './surplusWorksheets';
 import { TASK_MODEL } from './tasks';
 
 /** The answer model's link to its task. */
@@ -41,15 +42,23 @@ export async function listWorksheets(
     rawRecordSchema,
   );
 
-  // Odoo allows several answer records for one task. Pull and push both use the oldest.
-  const worksheets = await decodeRecords(context, { model, fields }, uniqBy(records, getTaskId));
-  return Promise.all(
-    worksheets.map(async ({ record, values }) => ({
+  const worksheets = await Promise.all(
+    (await decodeRecords(context, { model, fields }, records)).map(async ({ record, values }) => ({
+      serverId: record.id,
       taskId: getTaskId(record),
       values,
       rows: (await Promise.all(tables.map((table) => decodeRows(context, table, record)))).flat(),
     })),
   );
+
+  // Odoo allows several answer records for one task. Pull and push both use the oldest.
+  const oldestByTask = new Map<TaskId, WorksheetRecord>();
+  for (const worksheet of worksheets) {
+    const oldest = oldestByTask.get(worksheet.taskId);
+    if (oldest) await deleteSurplusWorksheet(context, template, { oldest, surplus: worksheet });
+    else oldestByTask.set(worksheet.taskId, worksheet);
+  }
+  return [...oldestByTask.values()].map((worksheet) => omit(worksheet, ['serverId']));
 }
 
 export async function openWorksheet(
@@ -72,8 +81,7 @@ export async function openWorksheet(
   const initialValues = await encodeValues(context, taskId, requiredFields, initialAnswers);
   const defaults = mapKeys(initialValues, (_, fieldName) => `default_${fieldName}`);
 
-  // Every phone derives the same id, so two technicians create one record.
-  const row = { id: `worksheet_${template.id}_${taskRecordId}`, cells: { [`${TASK_FIELD}/.id`]: taskRecordId } };
+  const row = { id: getWorksheetCreationId(template, taskRecordId), cells: { [`${TASK_FIELD}/.id`]: taskRecordId } };
   await loadRecords(context.client, model, [row], defaults);
   const createdRecord = await openMappedRecord(context, taskId, mapping, domain);
   if (!createdRecord) throw new RejectedError({ reason: 'notConfirmed' });

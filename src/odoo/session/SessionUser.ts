@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { Account } from '../../domain/account';
+import type { OdooClient } from '../client/OdooClient';
+import { readRoute } from '../client/sendRpc';
 import { optionalText } from '../orm/valueSchemas';
 
 export type SessionUser = Pick<Account, 'userId' | 'login' | 'userName' | 'language'>;
@@ -13,3 +15,7 @@ export const sessionUserSchema = z
     userName: session.name,
     language: session.user_context.lang ?? 'en_US',
   }));
+
+export function readSessionUser(client: OdooClient): Promise<SessionUser> {
+  return readRoute(client, '/web/session/get_session_info', {}, sessionUserSchema);
+}

@@ -2,9 +2,8 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 
 import type { OdooClient } from '../client/OdooClient';
 import { retryRead } from '../client/retryRead';
-import { readRoute } from '../client/sendRpc';
 import { AuthenticationRequiredError, RetryableError } from '../OdooError';
-import { sessionUserSchema, type SessionUser } from './SessionUser';
+import { readSessionUser, type SessionUser } from './SessionUser';
 
 const TOTP_PATH = '/web/login/totp';
 
@@ -44,8 +43,7 @@ function getCsrfToken(html: string): string {
 
 async function readSessionState(client: OdooClient): Promise<TotpResult> {
   try {
-    const user = await readRoute(client, '/web/session/get_session_info', {}, sessionUserSchema);
-    return { status: 'authenticated', user };
+    return { status: 'authenticated', user: await readSessionUser(client) };
   } catch (error) {
     if (error instanceof AuthenticationRequiredError) return { status: 'expired' };
     throw error;

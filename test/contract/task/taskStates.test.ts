@@ -7,13 +7,14 @@ import { taskFixture } from './taskFixture';
 
 const WINDOW = { start: NOW - DAY_MS, end: NOW + DAY_MS };
 
-test('a task outside Field Service is not listed', async () => {
-  const { gateway, office, recordId } = await setUpGateway(taskFixture);
+test('a task outside Field Service is not listed, and reads as archived', async () => {
+  const { gateway, office, recordId, task } = await setUpGateway(taskFixture);
   const projectId = await office.createRecord('project.project', { name: 'Office move' });
 
   await office.updateRecord('project.task', recordId, { project_id: projectId });
 
   expect((await gateway.listTasks(WINDOW)).tasks).toEqual([]);
+  expect(await gateway.readTasks([task.id])).toMatchObject([{ removalReason: 'archived' }]);
 });
 
 test('an archived task is not listed, and reads as archived', async () => {

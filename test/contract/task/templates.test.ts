@@ -122,3 +122,9 @@ test('a many2many field with a domain of its own is writable', async () => {
 
   expect(await readField()).toMatchObject({ isWritable: true });
 });
+
+test('a required many2one field to a model that the technician cannot read is unsupported', async () => {
+  const { readField } = await setUpTemplate({ ttype: 'many2one', relation: 'ir.ui.view' }, 'required="1"');
+
+  expect(await readField()).toMatchObject({ type: 'unsupported', required: false });
+});

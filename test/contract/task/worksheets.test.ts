@@ -110,3 +110,18 @@ describe('with a field that the answer model itself requires', () => {
     expect(await template.listAnswerRecords(recordId, ['x_result'])).toMatchObject([{ x_result: 'Replaced' }]);
   });
 });
+
+test('a many2many field to a model that the technician cannot read does not hold back the other answers', async () => {
+  const { context, recordId, runSync, taskId, template } = await setUpWorksheet(
+    [
+      { name: 'x_result', ttype: 'char' },
+      { name: 'x_models', ttype: 'many2many', relation: 'ir.model' },
+    ],
+    '<field name="x_result"/><field name="x_models" widget="many2many_tags"/>',
+  );
+  await saveAnswer(context, { taskId, fieldKey: 'x_result', value: 'Passed' });
+
+  await runSync();
+
+  expect(await template.listAnswerRecords(recordId, ['x_result'])).toMatchObject([{ x_result: 'Passed' }]);
+});
