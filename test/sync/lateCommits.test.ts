@@ -92,3 +92,15 @@ test.each([
     { localValue: 'newer', conflict: { serverValue: null } },
   ]);
 });
+
+test('S15: a worksheet whose create commits after the office started one is deleted', async () => {
+  const phone = await createInspectionContext();
+  await phone.saveValue('x_pressure', 1.4);
+  const commitRequest = await syncWithDelayedRequest(phone, isCreateRequest);
+  phone.office.setAnswers(phone.recordId, { x_model: 'CL42' });
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(phone.office.listWorksheets(phone.recordId)).toMatchObject([{ x_pressure: 1.4, x_model: 'CL42' }]);
+});

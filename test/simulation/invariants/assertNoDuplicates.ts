@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
+
 import { ADMINISTRATOR_USER_ID } from '../../../dev/odoo-server/accounts';
 import type { ServerRecordState } from '../model/ReferenceModel';
 import type { World } from '../world/World';
@@ -14,8 +16,20 @@ function isComposedByApp({ values }: ServerRecordState, answerValues: Set<unknow
   );
 }
 
+/** A phone can only notice afterwards that the office started a worksheet at the same time, so the end state counts. */
+function checkWorksheetCounts({ company: { office } }: World): void {
+  for (const { model } of office.listRecords('ir.model', [['model', 'like', 'x_worksheet']])) {
+    const taskRecordIds = compact(office.listRecords(String(model)).map((record) => record.x_project_task_id));
+    if (uniq(taskRecordIds).length < taskRecordIds.length) {
+      throw new InvariantViolation(assertNoDuplicates, { model, taskRecordIds });
+    }
+  }
+}
+
 /** At no time does Odoo hold two copies of a record, or a record from a phone that no technician saved. */
-export function assertNoDuplicates({ model }: World): void {
+export function assertNoDuplicates(world: World): void {
+  checkWorksheetCounts(world);
+  const { model } = world;
   const savedKeys = new Set(model.edits.map(({ key }) => key));
   const answerValues = new Set(model.edits.filter(({ kind }) => kind === 'worksheet').map(({ value }) => value));
 

@@ -27,7 +27,8 @@ function convertTimesheet({ date, name, unit_amount: hours }: StoredRecord): Val
 }
 
 function readAnswers({ office, templates, variant }: Company, task: ServerTask): Values {
-  const storedAnswers = Object.assign({}, ...office.listWorksheets(task.id));
+  // Of two worksheets for one template, the older one counts.
+  const storedAnswers = Object.assign({}, ...office.listWorksheets(task.id).toReversed());
   // A replaced form view template keeps its worksheet. Properties and activities exist for one template only.
   const fields = templates
     .filter(({ id }) => variant === 'task' || id === task.templateId)
