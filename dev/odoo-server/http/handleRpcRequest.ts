@@ -29,7 +29,6 @@ function runUserTransaction(
 function getSessionInfo(context: RequestContext): unknown {
   return runUserTransaction(context, (environment) => {
     const { id, name, login, lang, tz, partner_id } = getRecord(environment, 'res.users', environment.userId);
-    const company = getRecord(environment, 'res.company', 1);
     return {
       ...VERSION_INFO,
       uid: id,
@@ -37,9 +36,7 @@ function getSessionInfo(context: RequestContext): unknown {
       name,
       username: login,
       partner_id,
-      is_internal_user: true,
       user_context: { lang, tz, uid: id },
-      user_companies: { current_company: company.id, allowed_companies: { [company.id]: company } },
     };
   });
 }

@@ -26,7 +26,6 @@ const MESSAGE: ModelDefinition = {
       getDefault: () => 'comment',
     },
     subtype_id: { type: 'many2one', string: 'Subtype', relation: 'mail.message.subtype' },
-    is_internal: { type: 'boolean', string: 'Employee Only' },
     email_from: { type: 'char', string: 'From' },
     author_id: {
       type: 'many2one',

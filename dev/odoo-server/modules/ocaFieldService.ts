@@ -10,7 +10,7 @@ import { COMPANY_FIELD, createModuleRecord, defineReferenceModel, NAME_FIELD } f
 import { THREAD_METHODS } from './mail';
 
 const NEW_STAGE_ID = 1;
-export const COMPLETED_STAGE_ID = 2;
+const COMPLETED_STAGE_ID = 2;
 export const CANCELLED_STAGE_ID = 3;
 
 /** Defines a model that extends a partner. Technicians belong to company 1, and cannot read the records of another. */

@@ -3,7 +3,6 @@ import { zipObject } from 'es-toolkit';
 import { checkModelAccess } from './access';
 import { describeFields, describeFormView, getDefaultValues } from './describeModel';
 import type { Environment } from './Environment';
-import { getNamePair } from './getFieldValue';
 import { loadRecords } from './loadRecords';
 import { defineMethod, type Method, type StoredRecord, type Values } from './Model';
 import { OdooException, TYPE_ERROR } from './OdooException';
@@ -32,44 +31,22 @@ const SEARCH_METHODS: Record<string, Method> = {
     ['domain', 'limit'],
     (environment, model, parameters) => searchRecords(environment, model, { ...parameters, order: 'id' }).length,
   ),
-  name_search: defineMethod<SearchParameters & { name?: string; operator?: string }>(
-    ['name', 'domain', 'operator', 'limit'],
-    (environment, model, { name = '', domain = [], operator = 'ilike', limit = 100 }) =>
-      searchRecords(environment, model, { domain: [...domain, ['display_name', operator, name]], limit }).map(
-        (record) => getNamePair(environment, model, record.id),
-      ),
-  ),
   search_read: defineMethod<SearchParameters & { fields?: string[] }>(
     ['domain', 'fields', 'offset', 'limit', 'order'],
     (environment, model, parameters) =>
       readRecords(environment, model, searchRecords(environment, model, parameters), parameters.fields),
   ),
-  web_search_read: defineMethod<SearchParameters & { specification: Specification; count_limit?: number }>(
-    ['domain', 'specification', 'offset', 'limit', 'order', 'count_limit'],
-    (environment, model, parameters) => {
-      const { domain, specification, limit, offset = 0, count_limit } = parameters;
-      const records = readNestedRecords(
-        environment,
-        model,
-        searchRecords(environment, model, parameters),
-        specification,
-      );
-      const pageEnd = offset + records.length;
-      const needsCount = records.length === limit && pageEnd < (count_limit ?? Infinity);
-      const countParameters = { domain, limit: count_limit, order: 'id' };
-      return { length: needsCount ? searchRecords(environment, model, countParameters).length : pageEnd, records };
-    },
+  web_search_read: defineMethod<SearchParameters & { specification: Specification }>(
+    ['domain', 'specification', 'offset', 'limit', 'order'],
+    (environment, model, { specification, ...parameters }) => ({
+      records: readNestedRecords(environment, model, searchRecords(environment, model, parameters), specification),
+    }),
   ),
 };
 
 const RECORD_METHODS: Record<string, Method> = {
   read: defineMethod<{ ids: number[]; fields?: string[] }>(['ids', 'fields'], (environment, model, { ids, fields }) =>
     readRecords(environment, model, listExistingRecords(environment, model, ids), fields),
-  ),
-  web_read: defineMethod<{ ids: number[]; specification: Specification }>(
-    ['ids', 'specification'],
-    (environment, model, { ids, specification }) =>
-      readNestedRecords(environment, model, listExistingRecords(environment, model, ids), specification),
   ),
   create: defineMethod<{ vals_list: Values | Values[] }>(['vals_list'], (environment, model, { vals_list }) =>
     Array.isArray(vals_list)
@@ -115,11 +92,6 @@ const METADATA_METHODS: Record<string, Method> = {
   ),
   default_get: defineMethod<{ fields: string[] }>(['fields'], (environment, model, { fields }) =>
     getDefaultValues(environment, getModel(environment, model), fields),
-  ),
-  has_access: defineMethod<{ ids: number[]; operation: string }>(
-    ['ids', 'operation'],
-    (environment, model, { operation }) =>
-      environment.isSuperuser || getModel(environment, model).userOperations.some((name) => name === operation),
   ),
 };
 
