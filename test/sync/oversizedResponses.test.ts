@@ -86,3 +86,11 @@ test('a 50 MB image of a description does not fail the sync', async () => {
   expect(await runSync()).toMatchObject({ interruption: null });
   expect(network.requests.at(-1)?.url).toContain('/web/content/7');
 });
+
+test('a 50 MB form view does not fail the sync', async () => {
+  const { office, runSync } = await createOversizeContext();
+  const fields = [{ name: 'x_result', label: OVERSIZED_TEXT, type: 'char' }];
+  office.createTask({ templateId: office.createTemplate({ name: 'Boiler check', fields }) });
+
+  expect(await runSync()).toMatchObject({ interruption: null });
+});

@@ -78,6 +78,6 @@ function readDependencies(client: OdooClient, model: string): Promise<Record<str
 /** Rethrows an error that does not concern the template itself. */
 function getLoadError(error: unknown): string {
   if (error instanceof RangeError) return error.message;
-  if (error instanceof RejectedError && error.rejection.reason === 'server') return error.rejection.message;
-  throw error;
+  if (!(error instanceof RejectedError)) throw error;
+  return error.rejection.reason === 'server' ? error.rejection.message : error.message;
 }
