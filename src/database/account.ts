@@ -42,3 +42,7 @@ export async function storeServerProfile(transaction: Database, serverProfile: S
 export async function setLastSyncTime(database: Database, lastSyncAt: Timestamp): Promise<void> {
   await database.updateTable('account').set({ lastSyncAt }).execute();
 }
+
+export async function setAccountLanguage(database: Database, language: string): Promise<void> {
+  await database.updateTable('account').set({ language }).execute();
+}

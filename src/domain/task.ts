@@ -19,6 +19,8 @@ export interface Stage extends Choice {
 
 export interface Task {
   id: TaskId;
+  /** With `id` it identifies the task, because a database that is restored from a backup issues ids again. */
+  serverCreatedAt: Timestamp | null;
   name: string;
   projectId: number | null;
   customerId: number | null;

@@ -1,15 +1,17 @@
 import { isEqual } from 'es-toolkit';
 
-import { storeServerProfile } from '../database/account';
+import { setAccountLanguage, storeServerProfile } from '../database/account';
 import { getSetting, storeSetting } from '../database/settings';
-import type { Account, ServerProfile } from '../domain/account';
+import type { Account } from '../domain/account';
 import { getFilePath } from '../domain/storedFile';
 import { createOdooClient } from '../odoo/client/createOdooClient';
 import type { OdooClient } from '../odoo/client/OdooClient';
 import { createOdooGateway } from '../odoo/createOdooGateway';
 import { detectServerProfile } from '../odoo/detectServerProfile';
 import { AuthenticationRequiredError, RejectedError } from '../odoo/OdooError';
+import { readSessionUser } from '../odoo/session/SessionUser';
 import { createSecureCookieStore, findSessionId } from './cookieStore';
+import { guardTaskIds } from './guardTaskIds';
 import { isDailyRefreshDue } from './isDailyRefreshDue';
 import type { ReportProgress, SyncRun, SyncServices } from './SyncRun';
 
@@ -20,7 +22,7 @@ interface SyncRequest {
   signal: AbortSignal;
 }
 
-/** Connects to the server of `account`, keeps its profile current, and calls `runSteps`. */
+/** Connects to the server of `account`, keeps its language and profile current, and calls `runSteps`. */
 export async function syncAccount(
   services: SyncServices,
   account: Account,
@@ -28,18 +30,18 @@ export async function syncAccount(
 ): Promise<void> {
   const client = await createAccountClient(services, account, signal);
   const detectedAt = await getSetting(services.database, 'profileDetectedAt');
-  const serverProfile = isDailyRefreshDue(detectedAt, services.clock.getTime())
-    ? await refreshServerProfile(services, client, account)
-    : account.serverProfile;
+  const currentAccount = isDailyRefreshDue(detectedAt, services.clock.getTime())
+    ? await refreshAccount(services, client, account)
+    : account;
 
   try {
-    await runSteps(createSyncRun(services, client, { ...account, serverProfile }, reportProgress));
+    await runSteps(createSyncRun(services, client, currentAccount, reportProgress));
   } catch (error) {
     if (!(error instanceof RejectedError)) throw error;
-    // The tasks could not be read, which is how an upgrade of Odoo shows.
-    const currentProfile = await refreshServerProfile(services, client, account);
-    if (isEqual(currentProfile, serverProfile)) throw error;
-    await runSteps(createSyncRun(services, client, { ...account, serverProfile: currentProfile }, reportProgress));
+    // The tasks could not be read, which is how an upgrade of Odoo or a deactivated language shows.
+    const refreshedAccount = await refreshAccount(services, client, account);
+    if (isEqual(refreshedAccount, currentAccount)) throw error;
+    await runSteps(createSyncRun(services, client, refreshedAccount, reportProgress));
   }
 }
 
@@ -50,7 +52,6 @@ async function createAccountClient(services: SyncServices, account: Account, sig
   return createOdooClient({
     clock: services.clock,
     serverUrl: account.serverUrl,
-    language: account.language,
     cookieStore: createSecureCookieStore(services.secureStore, sessionId),
     async fetch(url, request) {
       if (signal.aborted) throw new Error('the sync was cancelled');
@@ -59,19 +60,21 @@ async function createAccountClient(services: SyncServices, account: Account, sig
   });
 }
 
-async function refreshServerProfile(
+async function refreshAccount(
   { clock, database, translate }: SyncServices,
   client: OdooClient,
   account: Account,
-): Promise<ServerProfile> {
-  const serverProfile = await detectServerProfile(client, account.userId);
+): Promise<Account> {
+  const { language } = await readSessionUser(client);
+  const serverProfile = await detectServerProfile({ ...client, language }, account.userId);
   if (!serverProfile) throw new RejectedError({ reason: 'server', message: translate('sync:fieldServiceMissing') });
 
   await database.transaction().execute(async (transaction) => {
+    await setAccountLanguage(transaction, language);
     await storeServerProfile(transaction, serverProfile);
     await storeSetting(transaction, 'profileDetectedAt', clock.getTime());
   });
-  return serverProfile;
+  return { ...account, language, serverProfile };
 }
 
 function createSyncRun(
@@ -81,6 +84,13 @@ function createSyncRun(
   reportProgress: ReportProgress,
 ): SyncRun {
   const { appLifecycle, clock, crashReporter, crypto, database, fileStore, locale, notifier, translate } = services;
+  const gateway = createOdooGateway({
+    client: { ...client, language: account.language },
+    account,
+    clock,
+    crypto,
+    readTaskFile: (taskId, file) => fileStore.readFile(getFilePath(taskId, file)),
+  });
   return {
     clock,
     crypto,
@@ -91,13 +101,7 @@ function createSyncRun(
     reportProgress,
     serverProfile: account.serverProfile,
     isFirstSync: account.lastSyncAt === null,
-    gateway: createOdooGateway({
-      client,
-      account,
-      clock,
-      crypto,
-      readTaskFile: (taskId, file) => fileStore.readFile(getFilePath(taskId, file)),
-    }),
+    gateway: guardTaskIds(services, gateway),
     async notifyInBackground(notification) {
       if (appLifecycle.isInForeground()) return;
       await notifier.showNotification(notification).catch((error) => crashReporter.reportError(error));

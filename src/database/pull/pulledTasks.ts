@@ -17,6 +17,18 @@ export function listTaskStates(database: Database): Promise<TaskState[]> {
     .execute();
 }
 
+/** Lists the ids under which the phone holds another task than the one in `serverTasks`. */
+export async function listReusedTaskIds(database: Database, serverTasks: Task[]): Promise<TaskId[]> {
+  const creationTimes = new Map(serverTasks.map((task) => [task.id, task.serverCreatedAt]));
+  const storedTasks = await database
+    .selectFrom('task')
+    .select(['id', 'serverCreatedAt'])
+    .where('id', 'in', selectValues([...creationTimes.keys()]))
+    .where('serverCreatedAt', 'is not', null)
+    .execute();
+  return storedTasks.filter((task) => task.serverCreatedAt !== creationTimes.get(task.id)).map(({ id }) => id);
+}
+
 export async function storeTasks(transaction: Database, tasks: Task[]): Promise<void> {
   const rows = tasks.map((task) => ({ ...task, stage: encodeJson(task.stage), signature: encodeJson(task.signature) }));
   await upsertRows(transaction, 'task', rows);

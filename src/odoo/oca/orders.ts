@@ -33,6 +33,7 @@ export interface OrderContext extends GatewayContext {
 
 const orderSchema = z.looseObject({
   id: z.number(),
+  create_date: allowEmpty(datetime),
   name: z.string(),
   is_closed: z.boolean(),
   location_id: allowEmpty(z.number()),
@@ -112,6 +113,7 @@ function getMapping(context: GatewayContext, fieldKeys: string[]): RecordMapping
 
 async function searchOrders(context: GatewayContext, domain: Domain): Promise<OrderListing> {
   const specification: Specification = {
+    create_date: {},
     name: {},
     is_closed: {},
     location_id: {},
@@ -139,6 +141,7 @@ async function decodeOrders(context: OrderContext, { orders, locations }: OrderL
     const location = order.location_id === null ? null : locations.get(order.location_id);
     return {
       id: createTaskId(ORDER_MODEL, order.id),
+      serverCreatedAt: order.create_date,
       name: getOrderTitle(order),
       projectId: order.project_id ?? null,
       customerId: location?.partner_id.id ?? null,

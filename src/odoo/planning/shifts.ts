@@ -30,6 +30,7 @@ const MAX_TITLE_LENGTH = 120;
 
 const shiftSchema = z.looseObject({
   id: z.number(),
+  create_date: allowEmpty(datetime),
   name: optionalText,
   state: z.string(),
   partner_id: allowEmpty(namedRecord),
@@ -100,6 +101,7 @@ function getMapping(context: GatewayContext): RecordMapping {
 
 function searchShifts(context: GatewayContext, domain: Domain): Promise<ShiftRecord[]> {
   const specification: Specification = {
+    create_date: {},
     name: {},
     state: {},
     partner_id: NAME_SPECIFICATION,
@@ -116,6 +118,7 @@ async function decodeShifts(context: GatewayContext, shifts: ShiftRecord[]): Pro
   const decodedShifts = await decodeRecords(context, getMapping(context), shifts);
   return decodedShifts.map(({ record: shift, values }) => ({
     id: createTaskId(SHIFT_MODEL, shift.id),
+    serverCreatedAt: shift.create_date,
     name: getShiftTitle(context, shift),
     projectId: null,
     customerId: shift.partner_id?.id ?? null,

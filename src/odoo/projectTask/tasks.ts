@@ -35,6 +35,7 @@ const EDITABLE_FIELDS: FieldMapping[] = [
 
 const taskSchema = z.looseObject({
   id: z.number(),
+  create_date: allowEmpty(datetime),
   name: z.string(),
   active: z.boolean(),
   is_fsm: z.boolean(),
@@ -115,6 +116,7 @@ function getWindowDomain(window: TimeRange): Domain {
 
 function searchTasks(context: GatewayContext, domain: Domain): Promise<TaskRecord[]> {
   const specification: Specification = {
+    create_date: {},
     name: {},
     active: {},
     is_fsm: {},
@@ -138,6 +140,7 @@ async function decodeTasks(context: GatewayContext, records: TaskRecord[]): Prom
   const decodedRecords = await decodeRecords(context, getMapping(serverProfile.editableTaskFields), records);
   return decodedRecords.map(({ record, values }) => ({
     id: createTaskId(TASK_MODEL, record.id),
+    serverCreatedAt: record.create_date,
     name: record.name,
     projectId: record.project_id,
     customerId: record.partner_id?.id ?? null,

@@ -15,7 +15,9 @@ export async function pullKnownTemplates(run: SyncRun): Promise<void> {
   // A changed default value does not change a template's version, so once a day none is reused.
   const isReloadDue = isDailyRefreshDue(await getSetting(database, 'templatesReloadedAt'), clock.getTime());
   const templateIds = storedTemplates.map(({ id }) => id);
-  const templates = await gateway.readTemplates(templateIds, isReloadDue ? [] : storedTemplates);
+  const serverTemplates = await gateway.readTemplates(templateIds, isReloadDue ? [] : storedTemplates);
+  // A failed read keeps the stored template, since the technician may be offline before the next one.
+  const templates = serverTemplates.filter(({ loadError }) => loadError === null);
 
   const changedTemplates = templates.filter((template) => !storedTemplates.some((stored) => isEqual(stored, template)));
   await storeTemplates(run, changedTemplates);

@@ -36,6 +36,7 @@ export const PULLED_TABLE_STATEMENTS = [
     stage TEXT NOT NULL,
     templateId TEXT,
     removalReason TEXT,
+    serverCreatedAt INTEGER,
     signature TEXT NOT NULL,
     directions TEXT,
     description TEXT
