@@ -23,7 +23,7 @@ function createPhoneProject(platform, testPattern) {
     preset: `jest-expo/${platform}`,
     testMatch: [testPattern],
     testEnvironment: '<rootDir>/test/jest/phoneEnvironment.js',
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setupNativeLibraries.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setupNativeLibraries.js', '<rootDir>/test/jest/setupCleanup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
