@@ -21,11 +21,14 @@ function includeSometimes(percentage: number, arbitrary: fc.Arbitrary<unknown>) 
   return chooseWeighted([100 - percentage, fc.constant(undefined)], [percentage, arbitrary]);
 }
 
+// Only the task adapter has table rows and the sales order route, so it gets half of the weeks.
+const variant = fc.constantFrom('task', ...VARIANTS);
+
 // Low indexes are more frequent, so that people often work on the same task and the same record.
-const phoneIndex = fc.constantFrom(0, 0, 1);
+const phoneIndex = fc.constantFrom(0, 0, 0, 1);
 const selection = {
-  taskIndex: fc.constantFrom(0, 0, 0, 0, 0, 1, 1, 2),
-  itemIndex: fc.constantFrom(0, 0, 0, 0, 1, 1, 2, 3, 4),
+  taskIndex: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 0, 1, 2),
+  itemIndex: fc.constantFrom(0, 0, 0, 0, 0, 0, 1, 1, 2, 3, 4),
   optionIndex: fc.nat(5),
 };
 
@@ -55,7 +58,7 @@ function createSyncStep(concurrentStep: fc.Arbitrary<unknown>) {
   );
   const effects = { concurrentStep: includeSometimes(45, concurrentStep), fault: includeSometimes(70, fault) };
   const event = chooseWeighted(
-    [3, createRecord({ counter: fc.constant('write'), index: fc.constantFrom(0, 0, 0, 1, 1, 2, 3, 5), ...effects })],
+    [3, createRecord({ counter: fc.constant('write'), index: fc.constantFrom(0, 0, 0, 0, 0, 1, 1, 2, 3), ...effects })],
     [1, createRecord({ counter: fc.constant('request'), index: fc.nat(6), ...effects })],
     [1, createRecord({ counter: fc.constant('request'), index: fc.nat(30), ...effects })],
   );
@@ -63,7 +66,7 @@ function createSyncStep(concurrentStep: fc.Arbitrary<unknown>) {
     type: fc.constant('sync'),
     phoneIndex,
     trigger: fc.constantFrom('manual', 'interval', 'outbox', 'outbox', 'outbox'),
-    events: fc.array(event, { maxLength: 3 }),
+    events: fc.array(event, { maxLength: 4 }),
     storageFault: includeSometimes(12, createStorageFault(30)),
   });
 }
@@ -97,7 +100,7 @@ function createWeek(workload: Workload) {
     [1, createRecord({ type: fc.constant('restartApp'), phoneIndex })],
   );
   const day = fc.array(step, { maxLength: MAX_DAILY_STEP_COUNT, size: 'max' });
-  return createRecord({ days: fc.tuple(...Array(DAY_COUNT).fill(day)), variant: fc.constantFrom(...VARIANTS) });
+  return createRecord({ days: fc.tuple(...Array(DAY_COUNT).fill(day)), variant });
 }
 
 export const weekArbitrary = fc.oneof(

@@ -39,6 +39,10 @@ export const FOCUSED_WORKLOADS: Workload[] = [
     dispatcher: ['saveAnswer', 'saveAnswer', 'addField', 'createTask', 'reassignTask', 'cancelTask'],
   },
   {
+    technician: ['addTime', 'addTime', 'startTimer', 'saveAnswer', 'scanCode', 'markDone', 'markDone'],
+    dispatcher: ['createTask', 'createTask', 'createTask', 'saveAnswer', 'reassignTask', 'cancelTask', 'completeTask'],
+  },
+  {
     technician: ['addPhoto', 'saveCaption', 'saveCaption', 'deletePhoto', 'addNote', 'deleteNote'],
     dispatcher: ['correctRecord', 'correctRecord', 'postDocument', 'reassignTask'],
   },

@@ -96,6 +96,11 @@ export const OUTBOX_COMMANDS = {
     );
     if (!operation || !canDiscardOperation(operation)) return;
     const detail = await getRecordDetail(context.database, operation);
+    // The model has one line for a code, and restoring a removed line after a new scan would make two.
+    const isRescanned = technician.partLines.some(
+      (line) => detail.partLine && getPartCode(line) === getPartCode(detail.partLine),
+    );
+    if (operation.operationType === 'delete' && isRescanned) return;
     await discardOperation(context, operation);
     recordDiscard(technician, operation, detail);
   },

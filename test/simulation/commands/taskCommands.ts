@@ -7,6 +7,7 @@ import { isTaskActionable } from '../../../src/domain/taskSummary';
 import { endEdits, recordEdits } from '../model/edits';
 import { createUniqueText } from '../model/values';
 import { selectItem } from '../selectItem';
+import { SIGNING_COMMANDS } from './signingCommands';
 import type { TechnicianCommand } from './TechnicianCommand';
 import { recordTimerEnd } from './timeCommands';
 
@@ -27,7 +28,9 @@ export const TASK_COMMANDS = {
   },
 
   async markDone(technician) {
-    const { context, findRecord, model, taskId, userId } = technician;
+    const { context, findRecord, model, taskId, userId, worksheet } = technician;
+    // The Mark done button leads to the signature pad first.
+    if (worksheet.needsSignature) await SIGNING_COMMANDS.signWorksheet(technician);
     if ((await markTaskDone(context, taskId)).outcome !== 'done') return;
     if (model.timers.get(userId)?.taskId === taskId) recordTimerEnd(technician);
     recordEdits(technician, findRecord(taskId), { status: 'done' });

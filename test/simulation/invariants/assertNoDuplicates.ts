@@ -1,5 +1,3 @@
-import { compact, uniq } from 'es-toolkit';
-
 import { ADMINISTRATOR_USER_ID } from '../../../dev/odoo-server/accounts';
 import type { ServerRecordState } from '../model/ReferenceModel';
 import type { World } from '../world/World';
@@ -16,13 +14,14 @@ function isComposedByApp({ values }: ServerRecordState, answerValues: Set<unknow
   );
 }
 
-/** A phone can only notice afterwards that the office started a worksheet at the same time, so the end state counts. */
-function checkWorksheetCounts({ company: { office } }: World): void {
-  for (const { model } of office.listRecords('ir.model', [['model', 'like', 'x_worksheet']])) {
-    const taskRecordIds = compact(office.listRecords(String(model)).map((record) => record.x_project_task_id));
-    if (uniq(taskRecordIds).length < taskRecordIds.length) {
-      throw new InvariantViolation(assertNoDuplicates, { model, taskRecordIds });
-    }
+/** If the office started a worksheet during a phone's create, the next pull of that worksheet deletes the empty one. */
+function checkWorksheetCounts({ company: { assignees, office, variant } }: World): void {
+  if (variant !== 'task') return;
+  for (const recordId of assignees.keys()) {
+    const template = office.getRecord('worksheet.template', office.getTask(recordId).templateId);
+    const { model } = office.getRecord('ir.model', Number(template.model_id));
+    const worksheets = office.listRecords(String(model), [['x_project_task_id', '=', recordId]]);
+    if (worksheets.length > 1) throw new InvariantViolation(assertNoDuplicates, { worksheets });
   }
 }
 

@@ -1,13 +1,13 @@
 import { HOUR_MS } from '../../../src/domain/time';
 import { DISPATCHER_COMMANDS } from '../commands/dispatcherCommands';
 import { recordCommit } from '../model/commits';
-import { selectItem } from '../selectItem';
 import type { Step } from '../Week';
 import { relaunchIfKilled } from '../world/createWorld';
 import type { World } from '../world/World';
 import { commitLateRequests } from './deliverRequest';
 import { playSyncStep } from './playSyncStep';
 import { playTechnicianStep } from './playTechnicianStep';
+import { selectTask } from './selectTask';
 
 export async function playStep(world: World, step: Step): Promise<void> {
   const { clock, company, model, phones, server } = world;
@@ -19,7 +19,7 @@ export async function playStep(world: World, step: Step): Promise<void> {
     case 'sync':
       return playSyncStep(world, step, playNestedStep);
     case 'dispatcher': {
-      const task = selectItem(company.office.listTasks(), step.taskIndex);
+      const task = selectTask(company.office.listTasks(), step.taskIndex);
       if (task) DISPATCHER_COMMANDS[step.command]({ ...step, company, office: company.office, model, task });
       return recordCommit(world, null);
     }

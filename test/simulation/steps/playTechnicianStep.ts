@@ -1,12 +1,10 @@
-import { sortBy } from 'es-toolkit';
-
 import { listTaskStates } from '../../../src/database/pull/pulledTasks';
 import { EDITOR_COMMANDS, TECHNICIAN_COMMANDS } from '../commands/technicianCommands';
 import { readTaskScreens } from '../model/readTaskScreens';
-import { selectItem } from '../selectItem';
 import type { Step, TechnicianStep } from '../Week';
 import type { World } from '../world/World';
 import { runWithStorageFault } from './runWithStorageFault';
+import { selectTask } from './selectTask';
 
 export async function playTechnicianStep(
   world: World,
@@ -16,7 +14,7 @@ export async function playTechnicianStep(
   const { command, phoneIndex, itemIndex, optionIndex } = step;
   const phone = world.phones[phoneIndex];
   const { services } = phone.appProcess;
-  const task = selectItem(sortBy(await listTaskStates(services.database), ['id']), step.taskIndex);
+  const task = selectTask(await listTaskStates(services.database), step.taskIndex);
   if (!task) return;
   const screens = await readTaskScreens(world, phone, task.id);
   if (step.hasStaleScreen && EDITOR_COMMANDS.includes(command)) await playStep({ type: 'sync', phoneIndex });
