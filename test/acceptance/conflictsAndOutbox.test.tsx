@@ -6,7 +6,7 @@ import { createInspectionContext } from '../support/createInspectionContext';
 import { launchApp, renderApp } from '../support/renderApp';
 import { enterText, openTask, pressButton } from '../support/userActions';
 
-describe('check 7: a colleague edits the description and the planned end while the technician is offline', () => {
+describe('acceptance 7: a colleague edits the description and the planned end while the technician is offline', () => {
   async function syncConcurrentEdits() {
     const app = await renderApp();
     const { recordId } = await app.addTask({ name: 'Boiler service', description: '<p>Check the flue</p>' });
@@ -40,6 +40,16 @@ describe('check 7: a colleague edits the description and the planned end while t
     const expectedTime = createFormatter(app.context.locale).formatTime(plannedEnd);
 
     expect(await screen.findByText(expectedTime, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('Keep both shows the combined text before it is applied', async () => {
+    await syncConcurrentEdits();
+    await pressButton('Choose what to keep');
+
+    await fireEvent.press(await screen.findByRole('radio', { name: 'Keep both' }));
+
+    expect(screen.getAllByText('Flue replaced')).toHaveLength(2);
+    expect(screen.getAllByText('Bring a ladder')).toHaveLength(2);
   });
 
   test("choosing Mine writes the technician's text to Odoo", async () => {
@@ -87,6 +97,18 @@ describe('the list behind the sync badge', () => {
     await pressButton('Discard for good');
 
     expect(await screen.findByText('Everything is in Odoo')).toBeOnTheScreen();
+  });
+
+  test('a task whose work is only pending can be exported', async () => {
+    const phone = await createInspectionContext();
+    await phone.logHours(2);
+    phone.context.connectivity.setConnectionType('none');
+    const app = await launchApp(phone);
+    await pressButton(/1 waiting to send/);
+
+    await pressButton('Export');
+
+    await waitFor(() => expect(app.uiPlatform.externalApps.sharedFiles).toHaveLength(1));
   });
 
   test('S6: the work on a deleted task can be exported', async () => {

@@ -32,7 +32,7 @@ function listSiteNames() {
   return screen.getAllByText(/^Site /).map((element) => element.props.children);
 }
 
-test('11, T5: offline, the map is a list by distance that ends with the site at (0, 0)', async () => {
+test('acceptance 11: T5: offline, the map is a list by distance that ends with the site at (0, 0)', async () => {
   const app = await renderToday();
   await app.setConnectionType('none');
 

@@ -18,7 +18,7 @@ async function renderScanner(options = {}) {
   return { ...app, showCode: (text) => act(() => app.uiPlatform.camera.scanBarcode(text)) };
 }
 
-test('8: scanning the barcode of a cached product adds it with quantity 1', async () => {
+test('acceptance 8: scanning the barcode of a cached product adds it with quantity 1', async () => {
   const app = await renderScanner();
   await app.setConnectionType('none');
 
@@ -28,7 +28,7 @@ test('8: scanning the barcode of a cached product adds it with quantity 1', asyn
   expect(await app.listLines()).toMatchObject([{ productId: app.productId, quantity: 1 }]);
 });
 
-test('9: scanning an unknown code adds a free reference', async () => {
+test('acceptance 9: scanning an unknown code adds a free reference', async () => {
   const app = await renderScanner();
 
   await app.showCode('XYZ-999');

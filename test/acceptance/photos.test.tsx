@@ -24,7 +24,7 @@ async function openNewPhoto() {
   return app;
 }
 
-test('10: with the camera denied, Photos shows a prompt that opens the settings', async () => {
+test('acceptance 10: with the camera denied, Photos shows a prompt that opens the settings', async () => {
   const { uiPlatform } = await openPhotos((app) => (app.uiPlatform.camera.permission = 'denied'));
 
   await pressButton('Open settings');

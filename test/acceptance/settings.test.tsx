@@ -48,7 +48,7 @@ test('acceptance 12: signing out with pending work warns, and confirming wipes t
   const { context, taskId } = await openSignOutWithPendingNote();
   expect(await screen.findByText('1 × Note')).toBeOnTheScreen();
 
-  await pressButton('Sign out');
+  await pressButton('Sign out anyway');
   await pressButton('Delete and sign out');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test('acceptance 12: signing out with pending work warns, and confirming wipes t
 test('cancelling the confirmation keeps the pending work', async () => {
   const { context } = await openSignOutWithPendingNote();
 
-  await pressButton('Sign out');
+  await pressButton('Sign out anyway');
   await pressButton('Cancel');
 
   expect(await listOperations(context.database)).toMatchObject([{ entityType: 'note' }]);

@@ -35,7 +35,7 @@ async function renderTimeScreen(loggedHours = 0) {
   return app;
 }
 
-test('4: starting the timer on a second task stops the first and saves its hours', async () => {
+test('acceptance 4: starting the timer on a second task stops the first and saves its hours', async () => {
   const app = await renderRunningTimer();
   await app.advanceMinutes(30);
 
@@ -72,6 +72,16 @@ test('a timer of under one minute is discarded with a notice', async () => {
   await pressButton('Stop timer');
 
   expect(await screen.findByText(/less than a minute/)).toBeOnTheScreen();
+});
+
+test('a notice ends with the next touch', async () => {
+  await renderRunningTimer();
+  await pressButton('Stop timer');
+  await screen.findByText(/less than a minute/);
+
+  await fireEvent(screen.getByRole('heading', { name: 'Today' }), 'startShouldSetResponderCapture');
+
+  expect(screen.queryByText(/less than a minute/)).toBeNull();
 });
 
 test('a timer left running overnight is saved with the end that the technician picks', async () => {
@@ -143,4 +153,35 @@ test('cancelling a changed entry asks first', async () => {
   await pressButton('Cancel');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a double tap on Stop does not start another timer', async () => {
+  const app = await renderRunningTimer();
+  await app.advanceMinutes(30);
+
+  await pressButton('Stop');
+  await pressButton('Start');
+
+  expect(await app.listEntries()).toMatchObject([{ hours: 0.5, isRunning: false }]);
+});
+
+test("Today's total adds the running timer to the logged hours", async () => {
+  const app = await renderRunningTimer();
+  const values = { date: '2027-01-11', hours: 1, description: null, isTravel: true };
+  await act(() => addTimeEntry(app.context, app.taskId, values));
+
+  await app.advanceMinutes(20);
+
+  expect(await screen.findByText('1:20')).toBeOnTheScreen();
+});
+
+test('opening the running task from a screen with unsaved text asks first', async () => {
+  await renderRunningTimer();
+  await openTask('Boiler service');
+  await pressButton('Edit description');
+  await enterText('Description', 'Flue replaced');
+
+  await pressButton(/Running: Boiler service/);
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

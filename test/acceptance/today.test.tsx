@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { runBackgroundSync } from '../../src/actions/runBackgroundSync';
 import { findRunningTimer } from '../../src/database/timeEntries';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { planTaskAt } from '../support/planTaskAt';
@@ -101,6 +102,17 @@ test('the summary of changed tasks stays until it has been read', async () => {
   await pressButton('OK');
 
   await waitFor(() => expect(screen.queryByText('1 change to your jobs')).toBeNull());
+});
+
+test('a background sync notifies of a new task, which Today then lists', async () => {
+  const { context, office } = await renderApp();
+  context.appLifecycle.enterBackground();
+  office.createTask({ name: 'Emergency leak' });
+
+  await act(() => runBackgroundSync(context));
+
+  expect(context.notifier.notifications).toEqual([{ title: 'Your schedule has changed', body: '1 new job' }]);
+  expect(await screen.findByText('Emergency leak')).toBeOnTheScreen();
 });
 
 test('I4: an offline search for muller opens the task at Müller', async () => {

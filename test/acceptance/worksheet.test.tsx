@@ -31,7 +31,7 @@ async function renderWorksheet(fields, options = {}) {
   return app;
 }
 
-test('5: Mark done is blocked by an empty required field, which is highlighted', async () => {
+test('acceptance 5: Mark done is blocked by an empty required field, which is highlighted', async () => {
   const { office, recordId, runSync } = await renderTask([SERIAL, { ...PRESSURE, isRequired: true }]);
 
   await pressButton('Mark done');
@@ -41,7 +41,7 @@ test('5: Mark done is blocked by an empty required field, which is highlighted',
   expect(office.getTask(recordId).status).toBe('open');
 });
 
-test('6: a field that the office adds appears after a sync', async () => {
+test('acceptance 6: a field that the office adds appears after a sync', async () => {
   const { office, runSync, templateId } = await renderTask([SERIAL]);
 
   office.addTemplateField(templateId, PRESSURE);
@@ -208,4 +208,41 @@ test('in a 300-field sheet a keystroke renders only its field and the one that d
 
   const changedProps = listInputProps().filter((props, index) => props !== earlierProps[index]);
   expect(changedProps.map((props) => props['aria-label'])).toEqual(['Value 7', 'Value 200']);
+});
+
+test('the sheet of a task that is marked done has no input', async () => {
+  const { setConnectionType } = await renderTask([SERIAL]);
+  await setConnectionType('none');
+  await pressButton('Mark done');
+  await pressButton('Mark done anyway');
+  await screen.findByText('1/1');
+
+  await openTask('Boiler service');
+  await openTool('Job sheet');
+
+  await screen.findByText(/^This job is done/);
+  expect(screen.queryByLabelText('Serial number')).toBeNull();
+});
+
+describe('without a form', () => {
+  test('a task without a template offers signing', async () => {
+    const app = await launchApp(await createTestContext());
+    await app.addTask({ name: 'Boiler service' });
+    await openTask('Boiler service');
+    await openTool('Job sheet');
+
+    await pressButton('Sign');
+
+    expect(await screen.findByText('Please check the work below before you sign.')).toBeOnTheScreen();
+  });
+
+  test('a template that cannot be parsed offers a note', async () => {
+    const { office, runSync, templateId } = await renderTask([SERIAL]);
+    office.setTemplateArch(templateId, `<form>${'<div>'.repeat(500)}${'</div>'.repeat(500)}</form>`);
+    await runSync();
+
+    await openTool('Job sheet');
+
+    expect(await screen.findByRole('button', { name: 'Add a note' })).toBeOnTheScreen();
+  });
 });

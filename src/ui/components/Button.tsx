@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { createStyleHook, SIZES, SPACING, useColors, type ColorName } from '../theme/theme';
+import { createStyleHook, SIZES, SPACING, useColors, useHasLargeText, type ColorName } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -41,6 +41,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  // A large label needs the width of the icon.
+  const hasLargeText = useHasLargeText();
   const labelColor = isDisabled ? 'secondaryText' : LABEL_COLORS[variant];
 
   return (
@@ -63,7 +65,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       ) : (
-        icon && <Icon name={icon} color={labelColor} />
+        icon && !hasLargeText && <Icon name={icon} color={labelColor} />
       )}
       <Text variant="heading" color={labelColor} style={styles.label}>
         {label}

@@ -10,8 +10,8 @@ import type { FieldProps } from './FieldFrame';
 import { PressableField } from './PressableField';
 
 interface DateTimeFieldProps extends FieldProps {
-  /** `datetime` asks for the date and then for the time. The other modes keep the rest of `value`. */
-  mode: 'date' | 'time' | 'datetime';
+  /** `datetime` asks for the date and then for the time. */
+  mode: 'date' | 'datetime';
   value: Timestamp | null;
   placeholder?: string;
   onChange: (value: Timestamp) => void;
@@ -22,11 +22,12 @@ interface DateTimeFieldProps extends FieldProps {
 export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const { clock, DateTimePicker } = useServices();
-  const { formatDate, formatTime, formatDateTime } = useFormatter();
+  const { formatDate, formatDateTime } = useFormatter();
   const [openPicker, setOpenPicker] = useState<Pick<DateTimePickerProps, 'mode' | 'value'> | null>(null);
-  const formatValue = { date: formatDate, time: formatTime, datetime: formatDateTime }[mode];
+  const formatValue = mode === 'date' ? formatDate : formatDateTime;
 
   function confirmValue(pickedValue: Date): void {
+    // The picker stays mounted, because iOS cannot present a modal while it dismisses another.
     if (mode === 'datetime' && openPicker?.mode === 'date') return setOpenPicker({ mode: 'time', value: pickedValue });
     setOpenPicker(null);
     onChange(startOfMinute(pickedValue).getTime());
@@ -36,15 +37,12 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
     <>
       <PressableField
         {...fieldProps}
-        icon={mode === 'time' ? 'clock-outline' : 'calendar-blank-outline'}
+        icon="calendar-blank-outline"
         valueText={value === null ? '' : formatValue(value)}
-        onPress={() =>
-          setOpenPicker({ mode: mode === 'time' ? 'time' : 'date', value: new Date(value ?? clock.getTime()) })
-        }
+        onPress={() => setOpenPicker({ mode: 'date', value: new Date(value ?? clock.getTime()) })}
       />
       {openPicker && (
         <DateTimePicker
-          key={openPicker.mode}
           {...openPicker}
           confirmLabel={t('common:ok')}
           cancelLabel={t('common:cancel')}

@@ -7,6 +7,7 @@ import { SPACING } from '../theme/theme';
 import { Notice, type Tone } from './Notice';
 
 const TOAST_DURATION_MS = 6000;
+const EXPIRING_TONES: Tone[] = ['info', 'success'];
 
 interface ToastState {
   message: string;
@@ -27,12 +28,22 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, []);
 
   useEffect(() => {
-    if (toast && toast.tone !== 'error') return clock.setTimeout(toast.onDismiss, TOAST_DURATION_MS);
+    if (toast && EXPIRING_TONES.includes(toast.tone)) return clock.setTimeout(toast.onDismiss, TOAST_DURATION_MS);
   }, [clock, toast]);
+
+  /** Otherwise a message about one task would follow the user to the next. It leaves the touch to its target. */
+  function dismissOnTouch(): false {
+    if (toast?.tone !== 'error') setToast(null);
+    return false;
+  }
 
   return (
     <ShowToastContext value={showToast}>
-      <ToastContext value={toast}>{children}</ToastContext>
+      <ToastContext value={toast}>
+        <View onStartShouldSetResponderCapture={dismissOnTouch} style={styles.root}>
+          {children}
+        </View>
+      </ToastContext>
     </ShowToastContext>
   );
 }
@@ -43,9 +54,12 @@ export function Toast({ showsErrorsOnly = false }: { showsErrorsOnly?: boolean }
   if (!toast || (showsErrorsOnly && toast.tone !== 'error')) return null;
   return (
     <View style={styles.toast}>
-      <Notice {...toast} />
+      <Notice {...toast} onDismiss={EXPIRING_TONES.includes(toast.tone) ? undefined : toast.onDismiss} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ toast: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  toast: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

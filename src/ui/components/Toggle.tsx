@@ -31,7 +31,9 @@ export function Toggle({ label, help, error, value, onChange }: ToggleProps): Re
       >
         <Text variant="fieldLabel">{label}</Text>
         <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={styles.thumb}>{value && <Icon name="check-bold" color="success" size={18} />}</View>
+          <View style={styles.thumb}>
+            <Icon name={value ? 'check-bold' : 'close'} color={value ? 'success' : 'outline'} size={18} />
+          </View>
         </View>
       </Pressable>
       <FieldMessages help={help} error={error} />

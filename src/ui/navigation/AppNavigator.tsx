@@ -34,7 +34,7 @@ import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** For screens on which a horizontal drag draws or pans. */
+/** For screens on which a horizontal drag draws or pans. From iOS 26 the back gesture starts anywhere. */
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 /** The account decides which routes exist, so signing out unmounts every screen of the previous user. */
@@ -76,7 +76,7 @@ export function AppNavigator(): ReactElement | null {
             <Stack.Screen name="Catalogue" component={CatalogueScreen} />
             <Stack.Screen name="Scan" component={ScanScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen name="Map" component={MapScreen} options={NO_SWIPE_BACK} />
           </>
         )}
         {account && (

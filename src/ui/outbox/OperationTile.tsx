@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { discardOperation } from '../../actions/discardOperation';
 import { retryOperation } from '../../actions/retryOperation';
 import type { UnsyncedOperation } from '../../database/outbox/syncStates';
-import type { Rejection } from '../../domain/outbox';
+import { canDiscardOperation, type Rejection } from '../../domain/outbox';
 import { Button } from '../components/Button';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { IconButton } from '../components/IconButton';
@@ -41,7 +41,7 @@ export function OperationTile({ operation }: { operation: UnsyncedOperation }): 
           )}
           <SyncStateLabel syncState={operation.syncState} />
         </View>
-        {operation.syncState === 'pending' && (
+        {operation.syncState === 'pending' && operation.failureCount > 0 && canDiscardOperation(operation) && (
           <IconButton
             icon="delete-outline"
             label={t('outbox:discard.label', { title })}
@@ -67,7 +67,7 @@ export function OperationTile({ operation }: { operation: UnsyncedOperation }): 
           </Row>
         </>
       )}
-      {isConfirmingDiscard && (
+      {isConfirmingDiscard && canDiscardOperation(operation) && (
         <ConfirmDialog
           title={t('outbox:discard.title')}
           message={t('outbox:discard.message', { title })}

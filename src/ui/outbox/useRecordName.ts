@@ -26,6 +26,7 @@ export function useRecordName(reference: EntityReference): { title: string; summ
 
   function formatSummary({ values, edits, partLine }: RecordDetail): string {
     const { timeEntry, note, attachment } = RECORD_FIELDS;
+    if (partLine?.kind === 'equipment') return getPartLineName(partLine);
     if (partLine) return `${formatter.formatNumber(partLine.quantity)} × ${getPartLineName(partLine)}`;
     if (entityType === 'timeEntry')
       return formatValues([timeEntry.hours, timeEntry.date, timeEntry.description], values);
@@ -34,8 +35,6 @@ export function useRecordName(reference: EntityReference): { title: string; summ
     return edits.map((edit) => formatFieldLabel(edit, services.translate)).join(', ');
   }
 
-  return {
-    title: services.translate(`outbox:record.${detail?.attachmentKind ?? entityType}`),
-    summary: detail ? formatSummary(detail) : '',
-  };
+  const kind = detail?.partLine?.kind === 'equipment' ? 'equipment' : (detail?.attachmentKind ?? entityType);
+  return { title: services.translate(`outbox:record.${kind}`), summary: detail ? formatSummary(detail) : '' };
 }

@@ -36,7 +36,6 @@ export function SyncBadge(): ReactElement {
   const { data: counts } = useDatabaseQuery(['getOutboxCounts'], getOutboxCounts);
   const states = counts ? listSyncBadgeStates(status, counts) : (['syncing'] as const);
   const countsByState: Partial<Record<SyncBadgeState, number>> = counts ?? {};
-  const { icon, color } = APPEARANCES[states[0]];
 
   return (
     <Pressable
@@ -44,11 +43,15 @@ export function SyncBadge(): ReactElement {
       onPress={() => navigation.navigate('Outbox')}
       style={({ pressed }) => [styles.badge, pressed && styles.pressed]}
     >
-      <Icon name={icon} color={color} />
-      <Row wraps isJustified style={styles.texts}>
-        <Text variant="fieldLabel" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-          {states.map((state) => t(`settings:badge.${state}`, { count: countsByState[state] })).join(' · ')}
-        </Text>
+      <Row wraps style={styles.texts}>
+        {states.map((state) => (
+          <Row key={state} style={styles.state}>
+            <Icon name={APPEARANCES[state].icon} color={APPEARANCES[state].color} size={20} />
+            <Text variant="fieldLabel" color={APPEARANCES[state].color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+              {t(`settings:badge.${state}`, { count: countsByState[state] })}
+            </Text>
+          </Row>
+        ))}
         <Text variant="label" color="headerSecondaryText" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {lastSyncText}
         </Text>
@@ -70,5 +73,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.headerAccent,
   },
   pressed: { backgroundColor: colors.headerAccent },
-  texts: { flex: 1, rowGap: 0 },
+  texts: { flex: 1, columnGap: SPACING.md, rowGap: 0 },
+  state: { flexShrink: 1, gap: SPACING.xs },
 }));

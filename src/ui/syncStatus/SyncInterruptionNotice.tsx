@@ -20,8 +20,8 @@ const APPEARANCES: Record<SyncInterruption['reason'], { icon: IconName; tone: To
 /** Says why the last sync did not finish, and what to do about it. */
 export function SyncInterruptionNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { interruption } = useSyncStatus();
-  if (!interruption) return null;
+  const { interruption, isRunning } = useSyncStatus();
+  if (!interruption || isRunning) return null;
   const serverMessage = interruption.reason === 'failed' ? interruption.message : null;
   const explanation = t(`settings:interruption.${interruption.reason}`);
   return (

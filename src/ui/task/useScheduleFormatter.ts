@@ -6,7 +6,10 @@ import type { LocalDate } from '../../domain/time';
 import { useFormatter } from '../hooks/useFormatter';
 
 /** Returns a function that says when a task is planned, without repeating `shownDate`. */
-export function useScheduleFormatter(): (task: TaskSummary, shownDate?: LocalDate) => string {
+export function useScheduleFormatter(): (
+  task: Pick<TaskSummary, 'plannedStart' | 'plannedEnd'>,
+  shownDate?: LocalDate,
+) => string {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (task, shownDate) => {

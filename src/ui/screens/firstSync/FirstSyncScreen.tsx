@@ -18,7 +18,7 @@ import { SyncProgress } from '../../syncStatus/SyncProgress';
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { syncScheduler } = useServices();
-  const { isRunning } = useSyncStatus();
+  const { interruption, isRunning } = useSyncStatus();
   const account = useAccount();
   const signOutAction = useAction(signOut, { errorMessage: t('settings:signOut.failed') });
 
@@ -28,7 +28,7 @@ export function FirstSyncScreen(): ReactElement {
       subtitle={account?.userName}
       showsTimer={false}
       actions={
-        isRunning ? (
+        isRunning || !interruption ? (
           <Button isLarge label={t('common:cancel')} onPress={syncScheduler.cancelSync} />
         ) : (
           <Row wraps>
@@ -45,7 +45,7 @@ export function FirstSyncScreen(): ReactElement {
       }
     >
       <Text>{t('account:firstSync.introduction')}</Text>
-      {!isRunning && <SyncInterruptionNotice />}
+      <SyncInterruptionNotice />
       <SyncProgress />
     </Screen>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { listHistoryEntries } from '../../../database/historyEntries';
-import { findCustomer, findTask } from '../../../database/tasks';
 import type { HistoryEntry } from '../../../domain/customer';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
+import { useCustomerName } from '../../hooks/useCustomerName';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,10 +24,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
   const entriesQuery = useDatabaseQuery(['listHistoryEntries', taskId], (database) =>
     listHistoryEntries(database, taskId),
   );
-  const { data: customer } = useDatabaseQuery(['findTaskCustomer', taskId], async (database) => {
-    const task = await findTask(database, taskId);
-    return task && findCustomer(database, task.customerId);
-  });
+  const customerName = useCustomerName(taskId);
 
   function renderEntries(entries: HistoryEntry[]): ReactElement {
     return (
@@ -51,7 +48,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactElement {
   }
 
   return (
-    <Screen title={t('history:title')} subtitle={customer?.name} isScrollable={false}>
+    <Screen title={t('history:title')} subtitle={customerName} isScrollable={false}>
       <QueryView query={entriesQuery}>{renderEntries}</QueryView>
     </Screen>
   );

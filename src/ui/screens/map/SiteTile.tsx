@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useScheduleFormatter } from '../../task/useScheduleFormatter';
 
 const METERS_PER_UNIT = { kilometerUnit: 1000, mileUnit: 1609.344 };
 const LOCALE_WITH_MILES = /-(US|GB)\b/;
@@ -18,7 +19,8 @@ const LOCALE_WITH_MILES = /-(US|GB)\b/;
 export function SiteTile({ site, onPress }: { site: NearbySite; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { locale } = useServices();
-  const { formatDateTime, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatTaskSchedule = useScheduleFormatter();
   const { coordinates, customerName, distanceMeters, plannedStart } = site;
   const unit = LOCALE_WITH_MILES.test(locale) ? 'mileUnit' : 'kilometerUnit';
   const address = compact([site.street, site.city]).join(', ');
@@ -26,11 +28,8 @@ export function SiteTile({ site, onPress }: { site: NearbySite; onPress: () => v
   return (
     <Tile onPress={onPress}>
       <Row wraps isJustified>
-        <StatusLabel
-          icon="calendar-blank-outline"
-          label={plannedStart === null ? t('map:unscheduled') : formatDateTime(plannedStart)}
-        />
-        {site.isDone && <StatusLabel icon="check" color="success" label={t('map:done')} />}
+        <Text variant="fieldLabel">{formatTaskSchedule({ plannedStart, plannedEnd: null })}</Text>
+        {site.isDone && <StatusLabel icon="check-circle" color="success" label={t('task:status.done')} />}
         {!coordinates && <StatusLabel icon="map-marker-off-outline" label={t('map:noPosition')} />}
         {distanceMeters !== null && (
           <Readout

@@ -1,58 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { OutboxGroup } from '../../../database/outbox/listOutboxGroups';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
-import { useShareExport } from '../../hooks/useShareExport';
-import { SPACING } from '../../theme/theme';
+import { ExportButton } from '../../outbox/ExportButton';
+import { createStyleHook, SIZES, SPACING } from '../../theme/theme';
 
 export function OutboxGroupHeader({ group: { task, operations } }: { group: OutboxGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shareExport, isExporting } = useShareExport();
-  const mayNeedExport = task.removalReason !== null || operations.some((operation) => operation.rejection);
+  const styles = useStyles();
 
   return (
     <View style={styles.header}>
-      <Row>
-        <View style={styles.names}>
-          <Text role="heading" variant="heading">
-            {task.name}
-          </Text>
+      <Row wraps>
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('Task', { taskId: task.id })}
+          style={({ pressed }) => [styles.names, pressed && styles.pressed]}
+        >
+          <Row>
+            <Text variant="heading">{task.customerName ?? task.name}</Text>
+            <Icon name="chevron-right" color="outline" size={20} />
+          </Row>
           {task.customerName !== null && (
             <Text variant="caption" color="secondaryText">
-              {task.customerName}
+              {task.name}
             </Text>
           )}
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t('outbox:openTask', { name: task.name })}
-          onPress={() => navigation.navigate('Task', { taskId: task.id })}
-        />
+        </Pressable>
+        <ExportButton variant="plain" taskIds={[task.id]} />
       </Row>
       {task.removalReason && (
-        <StatusLabel icon="calendar-remove-outline" color="warning" label={t(`outbox:removed.${task.removalReason}`)} />
-      )}
-      {mayNeedExport && (
-        <Button
-          icon="export-variant"
-          label={t('outbox:export')}
-          isBusy={isExporting}
-          onPress={() => shareExport([task.id])}
-        />
+        <StatusLabel icon="account-off-outline" color="warning" label={t(`outbox:removed.${task.removalReason}`)} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
-  names: { flex: 1 },
-});
+const useStyles = createStyleHook((colors) => ({
+  header: { gap: SPACING.xs },
+  names: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center', minHeight: SIZES.target },
+  pressed: { backgroundColor: colors.pressed },
+}));

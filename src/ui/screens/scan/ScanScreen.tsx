@@ -74,7 +74,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
       actions={<Button variant="primary" icon="check" label={t('common:done')} onPress={navigation.goBack} />}
     >
       {permission === 'granted' && <Viewfinder onScan={addScannedCode} />}
-      {permission === 'denied' && <PermissionPrompt message={t('parts:scan.permission')} />}
+      {permission !== null && permission !== 'granted' && <PermissionPrompt message={t('parts:scan.permission')} />}
       {permission === 'granted' && !lastScan && <Text color="secondaryText">{t('parts:scan.hint')}</Text>}
       {lastScan?.outcome === 'invalidCode' && <Notice tone="warning" message={t('parts:scan.invalidCode')} />}
       {scannedLine && (

@@ -32,9 +32,7 @@ function SearchResults({ searchText }: { searchText: string }): ReactElement {
   const query = useDatabaseQuery(
     ['searchTasks', searchText],
     (database) => searchTasks(database, searchText, clock.getTime()),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
   return (
     <QueryView query={query}>

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useShareExport } from '../../hooks/useShareExport';
+import { ExportButton } from '../../outbox/ExportButton';
 import { SyncInterruptionNotice } from '../../syncStatus/SyncInterruptionNotice';
 import { SyncNowButton } from '../../syncStatus/SyncNowButton';
 import { UnsyncedTaskTile } from './UnsyncedTaskTile';
@@ -22,23 +22,35 @@ export function SignOutScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const query = useDatabaseQuery(['listUnsyncedTasks'], listUnsyncedTasks);
   const signOutAction = useAction(signOut, { errorMessage: t('settings:signOut.failed') });
-  const { shareExport, isExporting } = useShareExport();
-  const isFullySynced = query.data?.length === 0;
+
+  // With unsynced work, Sign out stays out of the action bar, where a double tap would also hit its confirmation.
+  const actions =
+    query.data?.length === 0 ? (
+      <Button
+        variant="primary"
+        icon="logout"
+        label={t('settings:signOut.title')}
+        isBusy={signOutAction.isPending}
+        onPress={signOutAction.run}
+      />
+    ) : (
+      <Row wraps>
+        {query.data && <ExportButton isLarge fillsRow taskIds={query.data.map((task) => task.id)} />}
+        <SyncNowButton variant="primary" fillsRow />
+      </Row>
+    );
+  const confirmationButton = (
+    <Button
+      variant="danger"
+      icon="logout"
+      label={t('settings:signOut.anyway')}
+      isBusy={signOutAction.isPending}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
 
   return (
-    <Screen
-      title={t('settings:signOut.title')}
-      actions={
-        <Button
-          isLarge
-          variant={isFullySynced ? 'primary' : 'danger'}
-          icon="logout"
-          label={t('settings:signOut.title')}
-          isBusy={signOutAction.isPending}
-          onPress={isFullySynced ? signOutAction.run : () => setIsConfirming(true)}
-        />
-      }
-    >
+    <Screen title={t('settings:signOut.title')} actions={!query.isPending && actions}>
       <QueryView query={query}>
         {(tasks) =>
           tasks.length === 0 ? (
@@ -54,17 +66,7 @@ export function SignOutScreen(): ReactElement {
                 title={t('settings:signOut.warningTitle')}
                 message={t('settings:signOut.warningMessage')}
               >
-                <Row wraps>
-                  <SyncNowButton variant="primary" fillsRow />
-                  <Button
-                    isLarge
-                    fillsRow
-                    icon="export-variant"
-                    label={t('outbox:export')}
-                    isBusy={isExporting}
-                    onPress={() => shareExport(tasks.map((task) => task.id))}
-                  />
-                </Row>
+                {confirmationButton}
               </Notice>
               <SyncInterruptionNotice />
               {tasks.map((task) => (
@@ -74,6 +76,7 @@ export function SignOutScreen(): ReactElement {
           )
         }
       </QueryView>
+      {query.isLoadingError && confirmationButton}
       {isConfirming && (
         <ConfirmDialog
           title={t('settings:signOut.confirmTitle')}

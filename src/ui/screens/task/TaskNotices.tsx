@@ -7,20 +7,24 @@ import { isTaskActionable } from '../../../domain/taskSummary';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
-import { useShareExport } from '../../hooks/useShareExport';
 import { useToast } from '../../hooks/useToast';
+import { ExportButton } from '../../outbox/ExportButton';
 import { OperationTile } from '../../outbox/OperationTile';
 
 /** Shows whatever sets a task apart from an open one, and its rejected and conflicting changes. */
 export function TaskNotices({ details: { task, summary, operations } }: { details: TaskDetails }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { shareExport, isExporting } = useShareExport();
   const reopen = useAction(reopenTask, {
     onSuccess: ({ outcome }) => outcome === 'taskDone' && showToast(t('task:reopenRefused'), 'warning'),
   });
   const isCompletionPending = operations.some(
     ({ entityType, syncState }) => entityType === 'completion' && syncState === 'pending',
+  );
+  // The notice of a removed task already says what each `taskRemoved` rejection would repeat.
+  const problemOperations = operations.filter(
+    ({ syncState, rejection }) =>
+      syncState !== 'pending' && !(task.removalReason && rejection?.reason === 'taskRemoved'),
   );
 
   return (
@@ -32,12 +36,7 @@ export function TaskNotices({ details: { task, summary, operations } }: { detail
           title={t(`outbox:removed.${task.removalReason}`)}
           message={t('task:notice.removed')}
         >
-          <Button
-            icon="export-variant"
-            label={t('outbox:export')}
-            isBusy={isExporting}
-            onPress={() => shareExport([task.id])}
-          />
+          <ExportButton taskIds={[task.id]} />
         </Notice>
       )}
       {task.status === 'cancelled' && <Notice tone="warning" icon="cancel" message={t('task:notice.cancelled')} />}
@@ -50,11 +49,9 @@ export function TaskNotices({ details: { task, summary, operations } }: { detail
       {isTaskActionable(summary) && summary.reportedIncompleteAt !== null && (
         <Notice icon="pause-octagon-outline" message={t('task:notice.incomplete')} />
       )}
-      {operations
-        .filter((operation) => operation.syncState !== 'pending')
-        .map((operation) => (
-          <OperationTile key={operation.id} operation={operation} />
-        ))}
+      {problemOperations.map((operation) => (
+        <OperationTile key={operation.id} operation={operation} />
+      ))}
     </>
   );
 }

@@ -5,24 +5,23 @@ import { StyleSheet } from 'react-native';
 import type { TaskDetails } from '../../../database/taskDetails';
 import { listCompletionBlockers } from '../../../domain/completionBlockers';
 import { isTaskActionable } from '../../../domain/taskSummary';
-import { Readout, ReadoutFrame } from '../../components/Readout';
+import { ReadoutFrame } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { StatusLabel } from '../../components/StatusLabel';
 import { Text } from '../../components/Text';
-import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/theme';
+import { HoursReadout } from '../../timer/HoursReadout';
 
 /** Shows the logged time and what is left before the task can be marked done. */
 export function TaskReadout({ details: { summary, worksheet } }: { details: TaskDetails }): ReactElement {
   const { t } = useTranslation();
-  const { formatHours } = useFormatter();
   const blockers = listCompletionBlockers(worksheet);
   return (
     <Row wraps style={styles.readouts}>
-      <Readout
+      <HoursReadout
         label={t('task:timeLogged')}
-        value={formatHours(summary.hours)}
-        unit={t('common:hourUnit')}
+        loggedHours={summary.hours}
+        includesTimer={(timer) => timer.taskId === summary.id}
         style={styles.readout}
       />
       {isTaskActionable(summary) && (

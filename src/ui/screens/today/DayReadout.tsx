@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDownloadStatus } from '../../../database/downloadStatus';
 import { getDayHours } from '../../../database/timeEntries';
 import type { DayPlan } from '../../../domain/dayPlan';
+import { getLocalDate } from '../../../domain/localDate';
 import type { TaskId } from '../../../domain/task';
 import { isTaskActionable } from '../../../domain/taskSummary';
 import type { LocalDate } from '../../../domain/time';
@@ -12,13 +13,12 @@ import { Readout } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { StatusLabel } from '../../components/StatusLabel';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/theme';
+import { HoursReadout } from '../../timer/HoursReadout';
 
 /** Shows the progress and the hours of a day, and whether its tasks are fully downloaded. */
 export function DayReadout({ plan, date }: { plan: DayPlan; date: LocalDate }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatHours } = useFormatter();
   const { data: hours = 0 } = useDatabaseQuery(['getDayHours', date], (database) => getDayHours(database, date));
   const taskIds = plan.scheduled.filter((task) => task.status !== 'cancelled').map((task) => task.id);
   const doneCount = plan.scheduled.filter((task) => task.status === 'done').length;
@@ -29,10 +29,10 @@ export function DayReadout({ plan, date }: { plan: DayPlan; date: LocalDate }): 
     <View style={styles.container}>
       <Row wraps style={styles.readouts}>
         <Readout label={t('today:jobsDone')} value={`${doneCount}/${taskIds.length}`} style={styles.readout} />
-        <Readout
+        <HoursReadout
           label={t('today:dayTotal')}
-          value={formatHours(hours)}
-          unit={t('common:hourUnit')}
+          loggedHours={hours}
+          includesTimer={(timer) => getLocalDate(timer.startedAt) === date}
           style={styles.readout}
         />
       </Row>

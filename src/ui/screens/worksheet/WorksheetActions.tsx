@@ -2,36 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { TaskId } from '../../../domain/task';
 import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Readout } from '../../components/Readout';
 import { Row } from '../../components/Row';
-import { StatusLabel } from '../../components/StatusLabel';
 import { useHasLargeText } from '../../theme/theme';
-import { UnlockButton } from '../signOff/UnlockButton';
 
 /** A sheet with fewer questions fits on one screen, and shows no progress. */
 const MIN_QUESTION_COUNT = 5;
 
 interface WorksheetActionsProps {
-  taskId: TaskId;
   state: WorksheetState;
   onSign: () => void;
 }
 
-export function WorksheetActions({ taskId, state, onSign }: WorksheetActionsProps): ReactElement {
+export function WorksheetActions({ state, onSign }: WorksheetActionsProps): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  if (state.isLocked) {
-    return (
-      <Row wraps isJustified>
-        <StatusLabel icon="lock-outline" color="success" label={t('worksheet:locked')} />
-        <UnlockButton taskId={taskId} />
-      </Row>
-    );
-  }
 
   const { answeredCount, totalCount } = state.progress;
   const signButton = <Button variant="primary" icon="draw" label={t('worksheet:sign')} onPress={onSign} />;

@@ -7,25 +7,38 @@ import { useKeyboardState, type KeyboardAwareScrollViewRef } from 'react-native-
 import { getWorksheetState } from '../../../database/worksheetState';
 import type { Task } from '../../../domain/task';
 import type { WorksheetState } from '../../../domain/worksheet/worksheetState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme/theme';
+import { UnlockButton } from '../signOff/UnlockButton';
 import { useUnsavedInputs } from './useUnsavedInputs';
 import { WorksheetActions } from './WorksheetActions';
 import { WorksheetContext } from './WorksheetContext';
 import { WorksheetItemView } from './WorksheetItemView';
 
-interface WorksheetFormProps {
+export interface WorksheetData {
   task: Task;
-  templateId: string;
   state: WorksheetState;
+  /** The task is done on the server, or its completion is pending. Its answers are then read-only. */
+  isTaskDone: boolean;
+}
+
+interface WorksheetFormProps extends WorksheetData {
+  templateId: string;
   /** Opens at the first missing answer. */
   startsHighlighted: boolean;
 }
 
-export function WorksheetForm({ task, templateId, state, startsHighlighted }: WorksheetFormProps): ReactElement {
+export function WorksheetForm({
+  task,
+  templateId,
+  state,
+  isTaskDone,
+  startsHighlighted,
+}: WorksheetFormProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useNavigation();
@@ -61,8 +74,14 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
       subtitle={task.name}
       scrollViewRef={scrollViewRef}
       // Answers save themselves, so the space above the keyboard goes to the fields.
-      actions={!isKeyboardVisible && <WorksheetActions taskId={taskId} state={state} onSign={startSigning.run} />}
+      actions={!isKeyboardVisible && !state.isLocked && <WorksheetActions state={state} onSign={startSigning.run} />}
     >
+      {state.isLocked && (
+        <Notice tone="success" icon="lock-outline" message={t('worksheet:locked')}>
+          {task.status !== 'done' && <UnlockButton taskId={taskId} />}
+        </Notice>
+      )}
+      {isTaskDone && !state.isLocked && <Notice icon="lock-outline" message={t('worksheet:taskDone')} />}
       <WorksheetContext value={context}>
         <View style={styles.items}>
           {state.items.map((item) => (
@@ -70,6 +89,7 @@ export function WorksheetForm({ task, templateId, state, startsHighlighted }: Wo
               {item.id === scrollTargetId && <View style={styles.anchor} onLayout={scrollToAnchor} />}
               <WorksheetItemView
                 item={item}
+                isReadonly={state.isLocked || isTaskDone}
                 highlightsMissing={highlightsMissing}
                 isClosingSignature={item.kind === 'answer' && item.field.key === state.closingSignatureField?.key}
                 signature={state.signature}

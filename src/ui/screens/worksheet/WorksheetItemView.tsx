@@ -12,15 +12,17 @@ import { WorksheetHeading } from './WorksheetHeading';
 
 interface WorksheetItemViewProps {
   item: WorksheetItem;
+  isReadonly: boolean;
   highlightsMissing: boolean;
   isClosingSignature: boolean;
-  /** The customer's signature, which locks every answer. */
+  /** The customer's signature. */
   signature: StoredFile | null;
 }
 
 /** The query keeps the identity of an unchanged `item`, so a keystroke renders only the items that it changes. */
 export const WorksheetItemView = memo(function WorksheetItemView({
   item,
+  isReadonly,
   highlightsMissing,
   isClosingSignature,
   signature,
@@ -35,7 +37,7 @@ export const WorksheetItemView = memo(function WorksheetItemView({
   const Component = item.field.type === 'one2many' ? TableAnswer : AnswerView;
   return (
     <Component
-      answer={signature ? { ...item, isReadonly: true, isRequired: false } : item}
+      answer={isReadonly ? { ...item, isReadonly: true, isRequired: false } : item}
       reference={{ taskId, fieldKey: item.field.key }}
       highlightsMissing={highlightsMissing}
     />

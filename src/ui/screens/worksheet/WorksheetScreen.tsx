@@ -1,24 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Database } from '../../../database/Database';
+import { findOperation } from '../../../database/outbox/operations';
 import { getTask } from '../../../database/tasks';
 import { getWorksheetState } from '../../../database/worksheetState';
+import type { TaskId } from '../../../domain/task';
+import type { Timestamp } from '../../../domain/time';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissingWorksheet } from './MissingWorksheet';
-import { WorksheetForm } from './WorksheetForm';
+import { WorksheetForm, type WorksheetData } from './WorksheetForm';
+
+async function getWorksheetData(database: Database, taskId: TaskId, now: Timestamp): Promise<WorksheetData> {
+  const task = await getTask(database, taskId);
+  const completion = await findOperation(database, { entityType: 'completion', entityId: taskId, taskId });
+  const state = await getWorksheetState(database, taskId, now);
+  return { task, state, isTaskDone: task.status === 'done' || completion?.rejection === null };
+}
 
 export function WorksheetScreen({ route }: ScreenProps<'Worksheet'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { taskId, highlightMissing = false } = route.params;
-  const query = useDatabaseQuery(['getTaskWithWorksheetState', taskId], async (database) => ({
-    task: await getTask(database, taskId),
-    state: await getWorksheetState(database, taskId, clock.getTime()),
-  }));
+  const query = useDatabaseQuery(['getWorksheetData', taskId], (database) =>
+    getWorksheetData(database, taskId, clock.getTime()),
+  );
 
   const template = query.data?.state.template;
   if (query.data && template && template.sections.length > 0) {

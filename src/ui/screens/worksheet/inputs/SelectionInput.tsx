@@ -16,7 +16,7 @@ export function SelectionInput({ answer: { field }, draft, fieldProps }: AnswerI
         options={options}
         value={options.find(({ id }) => id === draft.value)?.id ?? null}
         onChange={(value) => draft.changeInput({ value })}
-        onClear={() => draft.changeInput({ value: null })}
+        onClear={fieldProps.isRequired ? undefined : () => draft.changeInput({ value: null })}
       />
     );
   }
