@@ -1,6 +1,7 @@
 import { scanCode } from '../../../src/actions/addPartLine';
 import { editPartLine } from '../../../src/actions/editPartLine';
 import { removePartLine } from '../../../src/actions/removePartLine';
+import { findEquipment } from '../../../src/database/equipment';
 import { getPartLineName, type PartLine, type PartLineValues } from '../../../src/domain/partLine';
 import { endEdits, recordEdits } from '../model/edits';
 import type { Value } from '../model/ReferenceModel';
@@ -33,6 +34,8 @@ export const PART_COMMANDS = {
   async scanCode(technician) {
     const { context, itemIndex, login, partLines, taskId } = technician;
     const code = selectItem([...listProductCodes(login), `unlisted-${login}`, EQUIPMENT_CODE], itemIndex);
+    // The phone drops a customer's equipment with the last task there.
+    if (code === EQUIPMENT_CODE && !(await findEquipment(context.database, taskId, code))) return;
     const line = partLines.find((candidate) => getPartCode(candidate) === code);
     if ((await scanCode(context, taskId, code)).outcome !== 'added') return;
     recordUsage(technician, code, code === EQUIPMENT_CODE ? 'equipment' : (line?.quantity ?? 0) + 1);
