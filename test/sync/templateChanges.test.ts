@@ -2,6 +2,7 @@ import { addWorksheetRow } from '../../src/actions/addWorksheetRow';
 import { markTaskDone } from '../../src/actions/markTaskDone';
 import { saveAnswer } from '../../src/actions/saveAnswer';
 import { storeTaskFile } from '../../src/actions/storeTaskFile';
+import { getWorksheetState } from '../../src/database/worksheetState';
 import { createInspectionContext, isUpdateRequest } from '../support/createInspectionContext';
 
 function replaceTemplate({ office, recordId }) {
@@ -97,4 +98,18 @@ test('an answer whose property is removed during its write stays in the outbox',
   await phone.runSync();
 
   expect(await phone.listOutbox()).toMatchObject([{ entityType: 'worksheet', rejection: { reason: 'notConfirmed' } }]);
+});
+
+test('answers that went as a note do not show as synced when their template comes back', async () => {
+  const phone = await createInspectionContext();
+  const { clock, context, office, recordId, taskId, templateId } = phone;
+  await phone.saveValue('x_model', 'CL42');
+  await phone.signTask();
+  replaceTemplate(phone);
+  await phone.runSync();
+  office.updateTask(recordId, { templateId });
+
+  await phone.runSync();
+
+  expect((await getWorksheetState(context.database, taskId, clock.getTime())).values.x_model).toBeNull();
 });

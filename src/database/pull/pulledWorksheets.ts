@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import type { Choice, FieldValues } from '../../domain/field';
 import { mergePulledValues } from '../../domain/merge/mergePulledValues';
 import type { TaskId } from '../../domain/task';
@@ -27,7 +29,7 @@ function encodeMergedValues(storedJson: Json<FieldValues> | undefined, serverVal
   return encodeJson(mergePulledValues(decodeJson(storedJson), serverValues));
 }
 
-/** Stores the server's answers. A worksheet that the server lacks is deleted, unless it is signed or unsynced. */
+/** Stores the server's answers. A worksheet that the server lacks is emptied, and deleted unless it is signed or unsynced. */
 export async function replaceWorksheets(transaction: Database, listing: WorksheetListing): Promise<void> {
   const { templateId, taskIds, worksheets } = listing;
   const storedRows = await transaction
@@ -44,11 +46,21 @@ export async function replaceWorksheets(transaction: Database, listing: Workshee
   }));
 
   await upsertRows(transaction, 'worksheet', rows);
+
+  const missingTaskIds = difference(
+    taskIds,
+    worksheets.map(({ taskId }) => taskId),
+  ).filter((taskId) => storedJsonByTask.has(taskId));
+  if (missingTaskIds.length === 0) return;
+  const missingIds = selectValues(missingTaskIds.map((taskId) => getWorksheetId(taskId, templateId)));
+  await transaction
+    .updateTable('worksheet')
+    .set({ fieldValues: encodeJson({}) })
+    .where('id', 'in', missingIds)
+    .execute();
   await transaction
     .deleteFrom('worksheet')
-    .where('templateId', '=', templateId)
-    .where('taskId', 'in', selectValues(taskIds))
-    .where('taskId', 'not in', selectValues(worksheets.map(({ taskId }) => taskId)))
+    .where('id', 'in', missingIds)
     .where('taskId', 'not in', transaction.selectFrom('outboxOperation').select('taskId'))
     .where('taskId', 'not in', transaction.selectFrom('signature').select('taskId'))
     .execute();
