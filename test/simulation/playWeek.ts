@@ -4,7 +4,7 @@ import { assertNoCrashReports } from './invariants/assertNoCrashReports';
 import { assertNoDuplicates } from './invariants/assertNoDuplicates';
 import { assertNoEarlyCompletion } from './invariants/assertNoEarlyCompletion';
 import { assertNoSilentOverwrite } from './invariants/assertNoSilentOverwrite';
-import { assertNoWorkLost } from './invariants/assertNoWorkLost';
+import { assertNoWorkLost, assertNoWorkLostSoFar } from './invariants/assertNoWorkLost';
 import { assertOperationsSettled } from './invariants/assertOperationsSettled';
 import { assertPhonesMatchServer } from './invariants/assertPhonesMatchServer';
 import { assertSignaturesMatchAnswers } from './invariants/assertSignaturesMatchAnswers';
@@ -50,6 +50,7 @@ export async function playWeek(
       for (const step of steps) {
         await rejectOnDeadlock(playStep(world, step));
         assertSingleRunningTimer(world);
+        if (step.type === 'sync') await assertNoWorkLostSoFar(world, world.phones[step.phoneIndex]);
         afterStep?.(world, step);
         advanceTime(world, STEP_DURATION_MS);
       }

@@ -1,25 +1,11 @@
-import { getServerValue, listCommitsBetween } from '../model/commits';
+import { getServerValue } from '../model/commits';
 import type { Commit, Edit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
 import { isSignatureField } from '../model/values';
 import type { World } from '../world/World';
-import { findDelivery, isOrphanedAnswer, isReversal } from './deliveries';
+import { isDeliveredBy } from './deliveries';
 import { InvariantViolation } from './InvariantViolation';
-import { isUsageReported } from './isUsageReported';
 
 const BILLED_KINDS: RecordIdentity['kind'][] = ['timeEntry', 'worksheet', 'worksheetRow', 'part'];
-
-function isDeliveredBy(model: ReferenceModel, edit: Edit, completion: Commit): boolean {
-  if (edit.kind === 'part') {
-    return listCommitsBetween(model, edit.savedAt, completion.committedAt).some((commit) =>
-      isUsageReported(commit, edit),
-    );
-  }
-  return (
-    !!findDelivery(model, edit, completion.committedAt) ||
-    isReversal(model, edit) ||
-    isOrphanedAnswer(model, edit, completion)
-  );
-}
 
 function checkCompletion(model: ReferenceModel, completion: Commit, { taskId }: RecordIdentity): void {
   const { sentAt, userId } = completion.request;

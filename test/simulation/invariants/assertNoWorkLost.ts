@@ -1,8 +1,5 @@
 import { isEqual } from 'es-toolkit';
 
-import { getRecordDetail } from '../../../src/database/outbox/getRecordDetail';
-import { listOperations } from '../../../src/database/outbox/operations';
-import { getPartCode } from '../commands/partCommands';
 import {
   getServerValue,
   hasTemplateChanged,
@@ -10,13 +7,13 @@ import {
   listChanges,
   listCommitsBetween,
 } from '../model/commits';
-import { getEntityIdentity } from '../model/getEntityIdentity';
 import type { Edit, ReferenceModel } from '../model/ReferenceModel';
-import { collectAnswers, convertPhoneValue, getFieldName, getTaskIdentity, isSignatureField } from '../model/values';
+import { collectAnswers, getTaskIdentity, isSignatureField } from '../model/values';
 import type { Phone, World } from '../world/World';
-import { findDelivery, isOrphanedAnswer, isReversal } from './deliveries';
+import { findDelivery, isDeliveredBy, isOrphanedAnswer, isReversal } from './deliveries';
 import { InvariantViolation } from './InvariantViolation';
 import { isUsageReported } from './isUsageReported';
+import { readOutbox, showsEdit } from './outboxEntries';
 
 /** Whether Odoo has the value, or had it until someone else changed the field. */
 function isOnServer(model: ReferenceModel, edit: Edit): boolean {
@@ -54,37 +51,34 @@ function isSignatureWithheld(model: ReferenceModel, { field, taskId, userId, val
   return isDisturbed || !isEqual(answers.at(-1), signing.answers);
 }
 
-/** Whether the sync list still shows the value. */
-async function isInOutbox(model: ReferenceModel, phone: Phone, edit: Edit): Promise<boolean> {
-  const { database } = phone.appProcess.services;
-  for (const operation of await listOperations(database, edit.taskId)) {
-    const { edits, partLine, values } = await getRecordDetail(database, operation);
-    const reportedContent = String(convertPhoneValue(values.text ?? values.file));
-    if (edit.kind === 'part') {
-      const [code] = edit.key.split(' ');
-      if (partLine ? getPartCode(partLine) === code : reportedContent.includes(code)) return true;
-    } else if (getEntityIdentity(model, operation).key !== edit.key) {
-      if (reportedContent.includes(`${edit.field}: `) || reportedContent === edit.value) return true;
-    } else if (operation.entityType === 'completion') {
-      if (edit.field === 'status') return true;
-    } else {
-      const fieldKey = edits.find(({ field }) => getFieldName(field) === edit.field)?.field.key;
-      const unsentValue = operation.operationType === 'create' ? values[edit.field] : values[fieldKey];
-      if (
-        operation.operationType === 'delete' ? edit.value === undefined : convertPhoneValue(unsentValue) === edit.value
-      )
-        return true;
-    }
-  }
-  return false;
+async function checkEdits(model: ReferenceModel, phone: Phone, isDelivered: (edit: Edit) => boolean): Promise<void> {
+  const unsentEdits = model.edits
+    .filter(({ endedAt, userId }) => userId === phone.userId && endedAt === Infinity)
+    .filter((edit) => !isDelivered(edit) && !isSignatureWithheld(model, edit));
+  if (unsentEdits.length === 0) return;
+
+  const outbox = await readOutbox(phone);
+  const edit = unsentEdits.find((unsentEdit) => !outbox.some((entry) => showsEdit(model, entry, unsentEdit)));
+  if (!edit) return;
+  throw new InvariantViolation(assertNoWorkLost, {
+    edit,
+    serverValues: listChanges(model, edit).map(({ value }) => value),
+  });
 }
 
-/** Every value that a technician saved and did not give up has reached Odoo, or is still in the sync list. */
+/** Every value that a technician saved and did not give up is in Odoo, or still in the sync list. */
 export async function assertNoWorkLost({ model, phones }: World): Promise<void> {
-  for (const edit of model.edits.filter(({ endedAt }) => endedAt === Infinity)) {
-    const phone = phones.find(({ userId }) => userId === edit.userId);
-    if (isOnServer(model, edit) || isSignatureWithheld(model, edit) || (await isInOutbox(model, phone, edit))) continue;
-    const serverValues = listChanges(model, edit).map(({ value }) => value);
-    throw new InvariantViolation(assertNoWorkLost, { edit, serverValues });
-  }
+  for (const phone of phones) await checkEdits(model, phone, (edit) => isOnServer(model, edit));
+}
+
+/**
+ * Finds a loss before a later edit hides it. Until the phones converge, a late commit may have undone a value
+ * unnoticed, so it is enough that Odoo once had it.
+ */
+export function assertNoWorkLostSoFar({ model }: World, phone: Phone): Promise<void> {
+  return checkEdits(
+    model,
+    phone,
+    (edit) => isOnServer(model, edit) || isDeliveredBy(model, edit, model.commits.at(-1)),
+  );
 }

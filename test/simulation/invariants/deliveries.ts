@@ -1,6 +1,7 @@
 import { getServerValue, hasTemplateChanged, listCommitsBetween } from '../model/commits';
 import type { Commit, Edit, ReferenceModel, Sequence } from '../model/ReferenceModel';
 import { isAnswerRecord } from '../model/values';
+import { isUsageReported } from './isUsageReported';
 
 /** An answer whose field is gone reaches the office in a note, and its file as an attachment. */
 function isReportedAsOrphan(commit: Commit, { field, taskId, value }: Edit): boolean {
@@ -28,4 +29,16 @@ export function isReversal({ edits }: ReferenceModel, edit: Edit): boolean {
 /** Returns the first state of the server, from the save until `end`, that has the value of `edit`. */
 export function findDelivery(model: ReferenceModel, edit: Edit, end?: Sequence): Commit | undefined {
   return listCommitsBetween(model, edit.savedAt, end).find((commit) => getServerValue(commit, edit) === edit.value);
+}
+
+/** Whether Odoo had `edit` at some time up to `commit`. */
+export function isDeliveredBy(model: ReferenceModel, edit: Edit, commit: Commit): boolean {
+  if (edit.kind === 'part') {
+    return listCommitsBetween(model, edit.savedAt, commit.committedAt).some((candidate) =>
+      isUsageReported(candidate, edit),
+    );
+  }
+  return (
+    !!findDelivery(model, edit, commit.committedAt) || isReversal(model, edit) || isOrphanedAnswer(model, edit, commit)
+  );
 }
