@@ -43,7 +43,8 @@ function recordDiscard(technician: Technician, operation: OutboxOperation, detai
     );
   else endEdits(technician, identity.key);
   if (operationType === 'create' && shownRecord) recordDeletion(technician, shownRecord);
-  if (operationType === 'delete' && entityType !== 'note') recordEdits(technician, identity, { exists: true });
+  const isRestored = operationType === 'delete' && entityType !== 'note' && rejection?.reason !== 'taskRemoved';
+  if (isRestored) recordEdits(technician, identity, { exists: true });
 }
 
 export const OUTBOX_COMMANDS = {

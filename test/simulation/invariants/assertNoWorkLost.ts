@@ -22,7 +22,7 @@ function isOnServer(model: ReferenceModel, edit: Edit): boolean {
     const lastCommitWithTask = model.commits.findLast((commit) =>
       commit.recordsByKey.has(getTaskIdentity('task', edit.taskId).key),
     );
-    return isUsageReported(lastCommitWithTask, edit);
+    return isUsageReported(lastCommit, edit) || isUsageReported(lastCommitWithTask, edit);
   }
   if (getServerValue(lastCommit, edit) === edit.value) return true;
   if (model.commits.some((commit) => isOrphanedAnswer(model, edit, commit))) return true;
