@@ -1,3 +1,4 @@
+import { COLLEAGUE_USER_ID } from '../../dev/odoo-server/accounts';
 import { correctTimeEntry } from '../../src/actions/correctTimeEntry';
 import { deleteTimeEntry } from '../../src/actions/deleteTimeEntry';
 import { listConflicts } from '../../src/database/outbox/fieldEdits';
@@ -103,4 +104,18 @@ test('S15: a worksheet whose create commits after the office started one is dele
   await phone.runSync();
 
   expect(phone.office.listWorksheets(phone.recordId)).toMatchObject([{ x_pressure: 1.4, x_model: 'CL42' }]);
+});
+
+test('a late write on a reassigned task raises a conflict too', async () => {
+  const phone = await createInspectionContext();
+  await phone.saveValue('x_model', 'older');
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  await phone.saveValue('x_model', 'newer');
+  phone.office.updateTask(phone.recordId, { userId: COLLEAGUE_USER_ID });
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(await listConflicts(phone.context.database)).toMatchObject([{ localValue: 'newer' }]);
 });

@@ -1,6 +1,7 @@
 import { differenceBy } from 'es-toolkit';
 
 import { reapplyFieldEdits } from '../../database/outbox/reapplyFieldEdits';
+import { listUnansweredWrites } from '../../database/outbox/unansweredWrites';
 import { listUnsyncedTaskIds } from '../../database/pull/pruning';
 import {
   listTaskStates,
@@ -39,9 +40,13 @@ export async function pullTasks(run: SyncRun): Promise<Task[]> {
   return [...tasks, ...unlistedTasks.filter(({ id }) => !prunedTaskIds.includes(id))];
 }
 
-/** Lists the stored tasks that need a classification. A removed one needs another only while it has unsynced work. */
+/**
+ * Lists the stored tasks that need a classification. A removed one is read again only while it has unsynced work, or
+ * a write without a response, whose late commit only a pull can notice.
+ */
 async function listMissingTaskIds({ database }: SyncRun, listedTasks: Task[]): Promise<TaskId[]> {
-  const unsyncedTaskIds = await listUnsyncedTaskIds(database);
+  const unansweredWrites = await listUnansweredWrites(database);
+  const unsyncedTaskIds = [...(await listUnsyncedTaskIds(database)), ...unansweredWrites.map(({ taskId }) => taskId)];
   return differenceBy(await listTaskStates(database), listedTasks, ({ id }) => id)
     .filter(({ removalReason }) => removalReason !== 'migrated')
     .filter(({ id, removalReason }) => removalReason === null || unsyncedTaskIds.includes(id))
