@@ -2,21 +2,20 @@ import { pick } from 'es-toolkit';
 
 import type { Database } from '../../database/Database';
 import { deleteFieldEdit, listFieldEdits } from '../../database/outbox/fieldEdits';
+import { deleteLocalRecord, findLocalRecord, setServerId, writeLocalValues } from '../../database/outbox/localRecords';
 import {
-  deleteLocalRecord,
-  findLocalRecord,
-  getLocalRecord,
-  setServerId,
-  writeLocalValues,
-} from '../../database/outbox/localRecords';
-import { decrementAttemptCounts, findOperation, incrementAttemptCount } from '../../database/outbox/operations';
+  decrementAttemptCounts,
+  findOperation,
+  incrementAttemptCount,
+  rejectOperation,
+} from '../../database/outbox/operations';
 import { insertUnansweredCreate, markUnansweredCreateDeleted } from '../../database/outbox/unansweredCreates';
-import type { FieldDefinition, FieldValues } from '../../domain/field';
-import { mergeField } from '../../domain/merge/mergeField';
+import type { FieldDefinition } from '../../domain/field';
 import type { CreatedEntityType, OutboxOperation } from '../../domain/outbox';
 import { RejectedError } from '../../odoo/OdooError';
 import type { RecordCollection, ServerRecord } from '../../odoo/ServerRecord';
 import type { SyncContext } from '../SyncContext';
+import { hasUnseenChange } from './hasUnseenChange';
 
 type DeleteOperation = OutboxOperation<CreatedEntityType>;
 
@@ -40,8 +39,7 @@ export async function pushDelete(
   if ((await findOperation(database, operation))?.operationType !== 'delete') return;
 
   if (record && (await hasUnseenChange(database, operation, comparedFields, record.values))) {
-    await storeServerRecord(database, operation, comparedFields, record);
-    throw new RejectedError({ reason: 'changedOnServer' });
+    return rejectChangedRecord(database, operation, comparedFields, record);
   }
   if (!(await startAttempt(database, operation))) return;
   await record?.deleteRecord().catch(async (error: unknown) => {
@@ -64,24 +62,8 @@ function startAttempt(database: Database, operation: DeleteOperation): Promise<b
   });
 }
 
-async function hasUnseenChange(
-  database: Database,
-  operation: DeleteOperation,
-  fields: FieldDefinition[],
-  serverValues: FieldValues,
-): Promise<boolean> {
-  const { values } = await getLocalRecord(database, operation);
-  const edits = await listFieldEdits(database, operation);
-  return fields.some((field) => {
-    const localValue = values[field.key] ?? null;
-    const uneditedVersions = { field, baseValue: localValue, localValue, attemptedValues: [] };
-    const versions = edits.find((edit) => edit.field.key === field.key) ?? uneditedVersions;
-    return mergeField(versions, serverValues[field.key] ?? null) === 'conflict';
-  });
-}
-
 /** Makes the tombstone equal to the server's record, so that the technician sees the change and a retry passes. */
-async function storeServerRecord(
+async function rejectChangedRecord(
   database: Database,
   operation: DeleteOperation,
   fields: FieldDefinition[],
@@ -98,5 +80,7 @@ async function storeServerRecord(
       ),
     );
     await setServerId(transaction, operation, serverId);
+    // Without the rejection in this transaction, a kill would let the next push delete the record unasked.
+    await rejectOperation(transaction, operation, { reason: 'changedOnServer' });
   });
 }

@@ -1,9 +1,11 @@
 import { findLocalRecord, setServerId } from '../../database/outbox/localRecords';
+import type { FieldValues } from '../../domain/field';
 import { areValuesEquivalent } from '../../domain/merge/areValuesEquivalent';
 import type { OutboxOperation } from '../../domain/outbox';
 import { RECORD_FIELDS } from '../../domain/recordFields';
 import { getFilePath, type StoredFile } from '../../domain/storedFile';
 import { RejectedError } from '../../odoo/OdooError';
+import { hasUnseenChange } from './hasUnseenChange';
 import { acknowledgeCreates, sendCreates, storeServerId } from './pushCreates';
 import type { PushRun } from './PushRun';
 
@@ -30,10 +32,17 @@ export async function confirmAttachment(
   if (!attachment || attachment.serverId === null) return;
 
   const record = await gateway.attachments.openRecord(operation.taskId, attachment.serverId);
-  if (areValuesEquivalent(RECORD_FIELDS.attachment.file, record?.values.file ?? null, attachment.values.file ?? null)) {
-    return acknowledgeCreates(database, [operation]);
+  const { file = null } = attachment.values;
+  const hasFile = (values: FieldValues): boolean =>
+    areValuesEquivalent(RECORD_FIELDS.attachment.file, values.file ?? null, file);
+  if (record && hasFile(record.values)) return acknowledgeCreates(database, [operation]);
+
+  if (record && (await hasUnseenChange(database, operation, [RECORD_FIELDS.attachment.caption], record.values))) {
+    // The office has written a caption, so the copy is repaired instead.
+    if (hasFile(await record.updateRecord({ file }))) return acknowledgeCreates(database, [operation]);
+  } else {
+    await record?.deleteRecord();
+    await setServerId(database, operation, null);
   }
-  await record?.deleteRecord();
-  await setServerId(database, operation, null);
   throw new RejectedError({ reason: 'notConfirmed' });
 }
