@@ -51,6 +51,8 @@ export type Step =
   | TechnicianStep
   | SyncStep
   | ({ type: 'dispatcher'; command: DispatcherCommandName } & Selection)
+  /** Plays the phone's last technician step again. During a sync, it edits the record that is in flight. */
+  | { type: 'repeatCommand'; phoneIndex: number }
   | { type: 'restartApp'; phoneIndex: number }
   | { type: 'setClock'; phoneIndex: number; offsetHours: number }
   | { type: 'expireSessions' }

@@ -56,7 +56,7 @@ function createSyncStep(concurrentStep: fc.Arbitrary<unknown>) {
     fc.constantFrom(...Object.keys(REQUEST_FAULTS)),
     fc.constantFrom('loseResponse', 'commitLate'),
   );
-  const effects = { concurrentStep: includeSometimes(45, concurrentStep), fault: includeSometimes(70, fault) };
+  const effects = { concurrentStep: includeSometimes(60, concurrentStep), fault: includeSometimes(60, fault) };
   const event = chooseWeighted(
     [3, createRecord({ counter: fc.constant('write'), index: fc.constantFrom(0, 0, 0, 0, 0, 1, 1, 2, 3), ...effects })],
     [1, createRecord({ counter: fc.constant('request'), index: fc.nat(6), ...effects })],
@@ -85,7 +85,8 @@ function createWeek(workload: Workload) {
     [1, createRecord({ type: fc.constant('setClock'), phoneIndex, offsetHours: fc.integer({ min: -9, max: 9 }) })],
   );
   const concurrentStep = chooseWeighted(
-    [5, technicianStep],
+    [4, technicianStep],
+    [6, createRecord({ type: fc.constant('repeatCommand'), phoneIndex })],
     [2, outboxStep],
     [2, dispatcherStep],
     [1, environmentStep],

@@ -1,5 +1,5 @@
 import { getServerValue } from '../model/commits';
-import type { Commit, Edit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
+import type { Commit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
 import { isSignatureField } from '../model/values';
 import type { World } from '../world/World';
 import { isDeliveredBy } from './deliveries';

@@ -15,7 +15,12 @@ export async function playStep(world: World, step: Step): Promise<void> {
 
   switch (step.type) {
     case 'technician':
+      phones[step.phoneIndex].lastStep = step;
       return playTechnicianStep(world, step, playNestedStep);
+    case 'repeatCommand': {
+      const { lastStep } = phones[step.phoneIndex];
+      return lastStep && playNestedStep(lastStep);
+    }
     case 'sync':
       return playSyncStep(world, step, playNestedStep);
     case 'dispatcher': {

@@ -3,6 +3,7 @@ import type { FakeCorePlatform } from '../../../dev/fakes/createFakeCorePlatform
 import type { FakeOdooServer } from '../../../dev/odoo-server/createFakeOdooServer';
 import type { Fetch } from '../../../src/platform/Fetch';
 import type { ReferenceModel } from '../model/ReferenceModel';
+import type { TechnicianStep } from '../Week';
 import type { Company } from './company';
 import type { PooledDatabase } from './databasePool';
 import type { AppProcess } from './launchProcess';
@@ -17,6 +18,7 @@ export interface Phone {
   /** Each sync replaces it with a network that has that sync's faults. */
   network: { fetch: Fetch };
   isSyncing: boolean;
+  lastStep?: TechnicianStep;
 }
 
 export interface World {
