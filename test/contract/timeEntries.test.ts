@@ -55,6 +55,17 @@ describe.each(listFixturesWith('timesheets'))('$name adapter', (fixture) => {
     expect(await office.listTimesheets(recordId)).toMatchObject([{ unit_amount: 2 }]);
   });
 
+  test('the cleanup of a late create keeps an entry that the office has edited', async () => {
+    const { gateway, office, recordId, task } = await setUpGateway(fixture);
+    const newRecord = { id: randomUUID(), task, values: ENTRY };
+    const [serverId] = await gateway.timeEntries.createRecords([newRecord]);
+    await office.updateRecord('account.analytic.line', serverId, { unit_amount: 2 });
+
+    await (await gateway.findCreatedRecord(newRecord.id)).deleteUnlessEdited();
+
+    expect(await office.listTimesheets(recordId)).toMatchObject([{ unit_amount: 2 }]);
+  });
+
   test('concurrent attempts leave one entry, and none is rejected', async () => {
     const { gateway, office, recordId, task } = await setUpGateway(fixture);
     const newRecord = { id: randomUUID(), task, values: ENTRY };

@@ -40,6 +40,24 @@ test('S15: answers join the worksheet that the office started', async () => {
   ]);
 });
 
+test('S15: one worksheet remains when the office starts its own during the create', async () => {
+  const { context, network, office, recordId, runSync, taskId, template } = await setUpTwoFields();
+  await saveAnswer(context, { taskId, fieldKey: 'x_pressure', value: 1.5 });
+  network.intercept(
+    ({ rpcMethod }) => rpcMethod === 'load',
+    async (_request, forwardRequest) => {
+      await office.createRecord(template.model, { x_project_task_id: recordId, x_result: 'Booked' });
+      return forwardRequest();
+    },
+  );
+
+  await runSync();
+
+  expect(await template.listAnswerRecords(recordId, ['x_result', 'x_pressure'])).toMatchObject([
+    { x_result: 'Booked', x_pressure: 1.5 },
+  ]);
+});
+
 test('S12: two phones that sync at the same moment fill one worksheet', async () => {
   const firstPhone = await setUpTwoFields();
   const { office, recordId, taskId, template } = firstPhone;
