@@ -78,13 +78,13 @@ async function confirmAttempt(
   return true;
 }
 
-/** Ends the attempts for the line's product whose outcome can no longer be read. */
+/** Ends the attempts for the line's product whose outcome can no longer be read. Their lines go as notes. */
 async function abandonAttempts({ database }: SyncContext, { taskId, productId }: ProductLine): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     for (const line of await listStoredPartLines(transaction, taskId)) {
       if (line.productId !== productId || !line.quantityAttempt) continue;
       await markOrderQuantityUncertain(transaction, taskId, productId);
-      await updatePartLine(transaction, line.id, { quantityAttempt: null });
+      await updatePartLine(transaction, line.id, { quantityAttempt: null, route: 'note' });
     }
   });
 }

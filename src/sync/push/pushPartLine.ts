@@ -13,6 +13,8 @@ import { RECORD_FIELDS } from '../../domain/recordFields';
 import type { SyncContext } from '../SyncContext';
 import { pushOrderQuantity } from './pushOrderQuantity';
 
+type PushedLine = PartLine & { isUncertain: boolean };
+
 /**
  * Puts a part line on the task's sales order where the server allows it, and queues a note for whatever the order
  * does not say. It acknowledges the operation, and rejects with the gateway's errors.
@@ -35,9 +37,11 @@ export async function pushPartLine(context: SyncContext, reference: EntityRefere
   }
 
   await database.transaction().execute(async (transaction) => {
-    const { orderedQuantity } = await getPartLine(transaction, line.id);
-    const pushedLine = { ...line, orderedQuantity };
-    const noteId = await storeNote(context, transaction, line, await composeNote(context, transaction, pushedLine));
+    const progress = pick(await getPartLine(transaction, line.id), ['orderedQuantity', 'route']);
+    const isUncertain =
+      line.productId !== null && (await isOrderQuantityUncertain(transaction, line.taskId, line.productId));
+    const pushedLine = { ...line, ...progress, isUncertain };
+    const noteId = await storeNote(context, transaction, line, composeNote(context, pushedLine));
     if (isRemoved) return deletePartLine(transaction, reference);
 
     await updatePartLine(transaction, line.id, {
@@ -49,17 +53,15 @@ export async function pushPartLine(context: SyncContext, reference: EntityRefere
   });
 }
 
-function isFullyOrdered({ kind, quantity, orderedQuantity }: PartLine): boolean {
+function isFullyOrdered({ kind, quantity, orderedQuantity, route, isUncertain }: PushedLine): boolean {
+  // After a write with an unknown outcome, `orderedQuantity` may not be what the order has.
+  if (isUncertain && route === 'note') return false;
   return kind === 'part' && orderedQuantity === quantity;
 }
 
 /** Returns `null` when the office needs no note. A removed `line` has `quantity` 0. */
-async function composeNote(
-  { locale, translate }: SyncContext,
-  database: Database,
-  line: PartLine,
-): Promise<string | null> {
-  const { taskId, productId, quantity, orderedQuantity } = line;
+function composeNote({ locale, translate }: SyncContext, line: PushedLine): string | null {
+  const { quantity, orderedQuantity, isUncertain } = line;
   const values = {
     name: getPartLineName(line),
     quantity: formatDecimal(quantity, locale),
@@ -70,7 +72,6 @@ async function composeNote(
     return trackingNumbers.length > 0 ? [translate('parts:note.ordered', values), ...trackingNumbers].join('\n') : null;
   }
 
-  const isUncertain = productId !== null && (await isOrderQuantityUncertain(database, taskId, productId));
   if (quantity === 0 && orderedQuantity === 0 && !isUncertain) return null;
   return compact([
     translate(`parts:note.${quantity === 0 ? 'removed' : line.kind}`, values),
