@@ -5,6 +5,7 @@ import { closeFieldEdit } from '../../database/outbox/editRecord';
 import { listTaskFieldEdits } from '../../database/outbox/fieldEdits';
 import { deleteLocalRecord } from '../../database/outbox/localRecords';
 import { listOperations } from '../../database/outbox/operations';
+import { takeUnansweredWrites } from '../../database/outbox/unansweredWrites';
 import { listWorksheetRows } from '../../database/worksheets';
 import { formatFieldValue } from '../../domain/formatFieldValue';
 import { type EntityReference, type FieldEdit, hasEntityType, isAnswerEntity } from '../../domain/outbox';
@@ -30,7 +31,11 @@ export async function convertOrphanedAnswers(
       .filter((edit) => findCurrentFields(template, rows, edit)?.every((field) => !canHoldEdit(field, edit)));
 
     await reportAnswers(context, transaction, taskId, orphanedEdits);
-    for (const edit of orphanedEdits) await closeFieldEdit(transaction, edit, edit.localValue);
+    for (const edit of orphanedEdits) {
+      await closeFieldEdit(transaction, edit, edit.localValue);
+      // The note has the answer, so a late write can no longer undo it.
+      await takeUnansweredWrites(transaction, edit);
+    }
     for (const operation of (await listOperations(transaction, taskId)).filter(hasEntityType('worksheetRow'))) {
       if (findCurrentFields(template, rows, operation)?.length === 0) await deleteLocalRecord(transaction, operation);
     }
