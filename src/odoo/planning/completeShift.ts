@@ -49,6 +49,9 @@ export async function completeShift(context: GatewayContext, task: Task, timeEnt
   if (task.status !== 'done') {
     // If the technician may not write the times, this fails before the action has billed wrong ones.
     await writePeriod(context, task, period);
+    // The action would publish again a shift that the office has withdrawn during the requests above.
+    const [currentTask] = await readTasks(context, [task.id]);
+    if (!currentTask || currentTask.removalReason) throw new RejectedError({ reason: 'taskRemoved' });
     const call = { model: SHIFT_MODEL, method: 'action_complete', args: [[getTaskRecordId(context, task.id)]] };
     await callAction(context.client, call, async () => (await readTasks(context, [task.id]))[0]?.status === 'done');
     shiftPeriod = await readPeriod(context, task);
