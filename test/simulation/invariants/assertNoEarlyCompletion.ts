@@ -1,11 +1,19 @@
 import { getServerValue } from '../model/commits';
-import type { Commit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
+import type { Commit, Edit, RecordIdentity, ReferenceModel } from '../model/ReferenceModel';
 import { isSignatureField } from '../model/values';
 import type { World } from '../world/World';
 import { isDeliveredBy } from './deliveries';
 import { InvariantViolation } from './InvariantViolation';
 
 const BILLED_KINDS: RecordIdentity['kind'][] = ['timeEntry', 'worksheet', 'worksheetRow', 'part'];
+
+/** An image whose field is gone is named in a note, and uploads with the photos. */
+function isOrphanedImage({ records }: Commit, { field, taskId }: Edit): boolean {
+  return (
+    field.endsWith('image') &&
+    records.some((record) => record.taskId === taskId && String(record.values.text).includes(`${field}: `))
+  );
+}
 
 function checkCompletion(model: ReferenceModel, completion: Commit, { taskId }: RecordIdentity): void {
   const { sentAt, userId } = completion.request;
@@ -18,7 +26,7 @@ function checkCompletion(model: ReferenceModel, completion: Commit, { taskId }: 
   const missingEdit = edits
     .filter(({ kind, field }) => BILLED_KINDS.includes(kind) && !isSignatureField(field))
     .filter(({ savedAt, endedAt }) => savedAt < request.savedAt && endedAt > completion.committedAt)
-    .find((edit) => !isDeliveredBy(model, edit, completion));
+    .find((edit) => !isDeliveredBy(model, edit, completion) && !isOrphanedImage(completion, edit));
   if (missingEdit) throw new InvariantViolation(assertNoEarlyCompletion, { missingEdit });
 }
 

@@ -8,7 +8,7 @@ import {
   listCommitsBetween,
 } from '../model/commits';
 import type { Edit, ReferenceModel } from '../model/ReferenceModel';
-import { collectAnswers, getTaskIdentity, isSignatureField } from '../model/values';
+import { collectAnswers, getTaskIdentity, isAnswerRecord, isSignatureField } from '../model/values';
 import type { Phone, World } from '../world/World';
 import { findDelivery, isDeliveredBy, isOrphanedAnswer, isReversal } from './deliveries';
 import { InvariantViolation } from './InvariantViolation';
@@ -48,7 +48,16 @@ function isSignatureWithheld(model: ReferenceModel, { field, taskId, userId, val
     const isExpected = request?.userId === userId && !request.isLate;
     return index > 0 && !isExpected && !isEqual(answers[index], answers[index - 1]);
   });
-  return isDisturbed || !isEqual(answers.at(-1), signing.answers);
+  // Only the choice in a conflict changes a signed worksheet, and a conflict proves that Odoo had another answer.
+  const hadConflict = model.edits.some(
+    (edit) =>
+      edit.userId === userId &&
+      edit.taskId === taskId &&
+      isAnswerRecord(edit) &&
+      !isSignatureField(edit.field) &&
+      edit.savedAt > signing.signedAt,
+  );
+  return isDisturbed || hadConflict || !isEqual(answers.at(-1), signing.answers);
 }
 
 async function checkEdits(model: ReferenceModel, phone: Phone, isDelivered: (edit: Edit) => boolean): Promise<void> {

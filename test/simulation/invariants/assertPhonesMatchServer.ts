@@ -66,11 +66,18 @@ async function compareTask(world: World, phone: Phone, taskId: TaskId): Promise<
 
 /** Each phone has exactly its technician's tasks, and shows Odoo's values for every record that it calls synced. */
 export async function assertPhonesMatchServer(world: World): Promise<void> {
-  const { assignees, office } = world.company;
+  const { assignees, office, variant } = world.company;
+  // A completion publishes again a shift that the office withdrew after the re-read.
+  const republishedIds = office
+    .listTasks()
+    .filter(({ id, status }) => variant === 'planning' && status === 'done' && !assignees.has(id))
+    .map(({ id }) => createTaskId(office.taskModel, id));
   for (const phone of world.phones) {
     const { appProcess, userId } = phone;
     const tasks = await listTaskStates(appProcess.services.database);
-    const taskIds = tasks.filter(({ removalReason }) => removalReason === null).map(({ id }) => id);
+    const taskIds = tasks
+      .filter(({ id, removalReason }) => removalReason === null && !republishedIds.includes(id))
+      .map(({ id }) => id);
     const expectedIds = [...assignees]
       .filter(([, userIds]) => userIds.includes(userId))
       .map(([id]) => createTaskId(office.taskModel, id));
