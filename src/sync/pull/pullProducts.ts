@@ -9,8 +9,8 @@ import type { SyncRun } from '../SyncRun';
 import { ignoreRejection } from './ignoreRejection';
 import { pullPages, type PulledPage } from './pullPages';
 
-/** About 600 kB. A tap during a sync waits for the transaction of at most one page. */
-export const PRODUCT_PAGE_SIZE = 5000;
+/** About 250 kB. A tap during a sync waits for the transaction of at most one page. */
+export const PRODUCT_PAGE_SIZE = 2000;
 
 export async function pullProducts(run: SyncRun, afterPage: () => Promise<void>): Promise<void> {
   const { database, gateway } = run;
