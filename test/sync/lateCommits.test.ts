@@ -119,3 +119,18 @@ test('a late write on a reassigned task raises a conflict too', async () => {
 
   expect(await listConflicts(phone.context.database)).toMatchObject([{ localValue: 'newer' }]);
 });
+
+test('a late write to the answers of a replaced template raises a conflict too', async () => {
+  const phone = await createInspectionContext();
+  const { context, office, recordId } = phone;
+  await phone.saveValue('x_model', 'older');
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  await phone.saveValue('x_model', 'newer');
+  await phone.runSync();
+  office.updateTask(recordId, { templateId: office.createTemplate({ name: 'Other', fields: [] }) });
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(await listConflicts(context.database)).toMatchObject([{ localValue: 'newer' }]);
+});

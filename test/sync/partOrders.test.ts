@@ -162,3 +162,19 @@ describe('when the office changes the quantity after a lost response', () => {
     expect(listNoteTexts()).toEqual([expect.stringContaining('Please check its quantity before billing.')]);
   });
 });
+
+test('a line that returns to its confirmed quantity after an unknown outcome asks the office to check', async () => {
+  const { context, line, network, office, recordId, productId, runSync, listNoteTexts } = await createScannedValve();
+  await runSync();
+  await editPartLine(context, line, { quantity: 2 });
+  network.loseResponses(isQuantityWrite);
+  await runSync();
+  network.reset();
+  office.setOrderQuantity(recordId, productId, 5);
+  await runSync();
+
+  await editPartLine(context, line, { quantity: 1 });
+  await runSync();
+
+  expect(listNoteTexts()).toEqual([expect.stringContaining('Please check its quantity before billing.')]);
+});

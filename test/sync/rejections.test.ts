@@ -98,3 +98,21 @@ test('a retry creates again a corrected time entry that the office has deleted',
 
   expect(office.listTimeEntries(recordId)).toMatchObject([{ unit_amount: 2 }]);
 });
+
+test('a shift that the office withdraws during its completion is not completed', async () => {
+  const { context, network, office, recordId, runSync, taskId } = await createInspectionContext({
+    variant: 'planning',
+  });
+  await markTaskDone(context, taskId);
+  network.intercept(
+    ({ rpcMethod }) => rpcMethod === 'web_save',
+    (_request, forwardRequest) => {
+      office.cancelTask(recordId);
+      return forwardRequest();
+    },
+  );
+
+  await runSync();
+
+  expect(office.getTask(recordId).status).toBe('cancelled');
+});

@@ -80,3 +80,20 @@ test('a correction is kept when a pull deletes the entry during the edit', async
 
   expect(await listTimeEntries(context.database, taskId)).toMatchObject([{ hours: 2, syncState: 'rejected' }]);
 });
+
+test("a deletion does not pass over the office's change when its rejection cannot be stored", async () => {
+  const { context, entry, office, recordId, runSync } = await createSyncedEntry();
+  const { executeStatement } = context.sqliteConnection;
+  office.updateRecord('account.analytic.line', entry.serverId, { unit_amount: 2 });
+  await deleteTimeEntry(context, entry);
+  await executeStatement(
+    "CREATE TRIGGER failure BEFORE UPDATE OF rejection ON outboxOperation BEGIN SELECT RAISE(FAIL, 'full'); END",
+    [],
+  );
+  await context.syncScheduler.requestSync();
+  await executeStatement('DROP TRIGGER failure', []);
+
+  await runSync();
+
+  expect(office.listTimeEntries(recordId)).toMatchObject([{ unit_amount: 2 }]);
+});

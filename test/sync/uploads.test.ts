@@ -104,3 +104,20 @@ test('an upload that the server stored damaged is deleted there and rejected', a
   expect(await listOutbox()).toMatchObject([{ rejection: { reason: 'notConfirmed' } }]);
   expect(office.listAttachments(recordId)).toEqual([]);
 });
+
+test('a damaged upload that the office has captioned is repaired', async () => {
+  const { network, office, recordId, runSync, attachPhoto } = await createInspectionContext();
+  await attachPhoto(10);
+  network.intercept(isUploadRequest, async (_request, forwardRequest) => {
+    const response = await forwardRequest();
+    office.updateRecord('ir.attachment', office.listAttachments(recordId)[0].id, {
+      datas: 'AA==',
+      description: 'Leak',
+    });
+    return response;
+  });
+
+  await runSync();
+
+  expect(office.listAttachments(recordId)).toMatchObject([{ description: 'Leak', file_size: 10 }]);
+});
