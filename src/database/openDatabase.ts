@@ -6,8 +6,14 @@ import type { Database, Tables } from './Database';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { MIGRATIONS } from './migrations/migrations';
 
-// With synchronous = NORMAL, an empty battery could undo a commit that the screen reported as saved.
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+const PRAGMAS = [
+  // It has no effect after journal_mode. Large pages take fewer writes for the catalogue.
+  'page_size = 16384',
+  'journal_mode = WAL',
+  // With NORMAL, an empty battery could undo a commit that the screen reported as saved.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+];
 
 export interface OpenedDatabase {
   database: Database;

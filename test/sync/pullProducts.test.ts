@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { TECHNICIAN_CREDENTIALS } from '../../dev/odoo-server/accounts';
 import { addNote } from '../../src/actions/addNote';
 import { saveAnswer } from '../../src/actions/saveAnswer';
+import { signIn } from '../../src/actions/signIn';
 import { listOperations } from '../../src/database/outbox/operations';
 import { countProducts } from '../../src/database/products';
 import { searchProducts } from '../../src/database/productSearch';
@@ -154,4 +156,17 @@ test("a variant's name tells it from the other variants", async () => {
   await runSync();
 
   expect(await searchProducts(context.database, 'copper')).toMatchObject([{ name: 'Copper pipe (22 mm)' }]);
+});
+
+test('a first pull that was interrupted ends with both product indexes', async () => {
+  const { context, office, network, runSync } = await createTestContext({ isSignedIn: false });
+  const productIds = createProducts(office, 1.5 * PRODUCT_PAGE_SIZE);
+  network.loseRequests(isPageAfter(productIds[PRODUCT_PAGE_SIZE - 1]));
+  await signIn(context, TECHNICIAN_CREDENTIALS);
+  await runSync();
+  network.reset();
+
+  await runSync();
+
+  expect(await context.sqliteConnection.executeStatement('PRAGMA index_list(product)', [])).toHaveLength(2);
 });

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import type { Database } from '../../database/Database';
+import { updateProductIndexes } from '../../database/productIndexes';
 import { countProducts, deleteMissingProducts, deleteProducts, storeProducts } from '../../database/products';
 import { getSetting, storeSetting } from '../../database/settings';
 import type { Product } from '../../domain/product';
@@ -43,13 +44,13 @@ export async function storeProductPage(
   { items, coveredRange, nextCursor }: PulledPage<Product & { isArchived: boolean }>,
 ): Promise<void> {
   const [archivedProducts, products] = partition(items, ({ isArchived }) => isArchived);
-  if (coveredRange)
+  if (coveredRange) {
     await deleteMissingProducts(transaction, { ...coveredRange, keptIds: products.map(({ id }) => id) });
-  else
-    await deleteProducts(
-      transaction,
-      archivedProducts.map(({ id }) => id),
-    );
+    await updateProductIndexes(transaction, { isLastPage: coveredRange.lastId === null });
+  } else {
+    const archivedIds = archivedProducts.map(({ id }) => id);
+    await deleteProducts(transaction, archivedIds);
+  }
   await storeProducts(transaction, products);
   await storeSetting(transaction, 'productCursor', nextCursor);
 }
