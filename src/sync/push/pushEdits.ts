@@ -14,7 +14,12 @@ import { isSignatureEdit } from '../../domain/taskOutbox';
 import type { Signature } from '../../domain/worksheet/worksheet';
 import { RejectedError } from '../../odoo/OdooError';
 import type { UpdatableRecord } from '../../odoo/ServerRecord';
-import { addUnansweredValues, listRewrittenValues, removeUnansweredValues } from './rewrittenFields';
+import {
+  addUnansweredClearings,
+  addUnansweredValues,
+  listRewrittenValues,
+  removeUnansweredValues,
+} from './rewrittenFields';
 
 interface EditTarget {
   reference: EntityReference<EditableEntityType>;
@@ -35,6 +40,7 @@ export async function pushEdits(database: Database, target: EditTarget): Promise
     // The technician may have edited the record during the read.
     const edits = (await listSendableEdits(transaction, target)).filter((edit) => fieldKeys.includes(edit.field.key));
     const mergedEdits = await mergeEdits(transaction, edits, record.values);
+    await addUnansweredClearings(transaction, record, mergedEdits);
     await addUnansweredValues(transaction, listRewrittenValues(record, mergedEdits));
     return mergedEdits;
   });

@@ -27,6 +27,23 @@ export function addUnansweredValues(transaction: Database, rewrittenValues: Rewr
   return updateAttemptedValues(transaction, rewrittenValues, (values, value) => [...values, value]);
 }
 
+/** An unanswered write of all answers lacks the fields that were added since, so its late commit clears them. */
+export async function addUnansweredClearings(
+  transaction: Database,
+  record: UpdatableRecord,
+  sentEdits: FieldEdit[],
+): Promise<void> {
+  const [firstEdit] = sentEdits;
+  if (firstEdit?.entityType !== 'worksheet' || !record.rewrittenFields) return;
+  const unansweredKeys = [...(await listUnansweredWrites(transaction)), ...sentEdits]
+    .filter(({ entityId, attemptedValues }) => entityId === firstEdit.entityId && attemptedValues.length > 0)
+    .map(({ field }) => field.key);
+  if (unansweredKeys.length === 0) return;
+  for (const edit of sentEdits.filter(({ field }) => !unansweredKeys.includes(field.key))) {
+    await storeUnansweredWrites(transaction, { ...edit, attemptedValues: [null] }, edit.baseValue);
+  }
+}
+
 /** Undoes `addUnansweredValues` once the response has arrived. */
 export function removeUnansweredValues(transaction: Database, rewrittenValues: RewrittenValue[]): Promise<void> {
   return updateAttemptedValues(transaction, rewrittenValues, (values, value) => {
