@@ -3,6 +3,7 @@ import { deleteUnsyncedRecord } from '../database/deleteUnsyncedRecord';
 import { editRecord, revertFieldEdit } from '../database/outbox/editRecord';
 import { findFieldEdit } from '../database/outbox/fieldEdits';
 import { findLocalRecord } from '../database/outbox/localRecords';
+import { isUnansweredValue } from '../database/outbox/unansweredWrites';
 import { deleteSignature, findSignature } from '../database/signatures';
 import { withdrawCompletion } from '../database/withdrawCompletion';
 import { getWorksheetState } from '../database/worksheetState';
@@ -48,9 +49,10 @@ async function clearField(
   reference: EntityReference<'task' | 'worksheet'>,
   field: FieldDefinition,
 ): Promise<void> {
-  // In a conflict the server holds someone else's signature, which the technician has not chosen to remove.
+  // The technician has not chosen to remove someone else's signature. A conflict with our own late write stays open.
   const edit = await findFieldEdit(transaction, reference, field.key);
-  if (edit?.conflict) return revertFieldEdit(transaction, edit);
+  if (edit?.conflict && !(await isUnansweredValue(transaction, edit, edit.conflict.serverValue)))
+    return revertFieldEdit(transaction, edit);
 
   const baseValue = (await findLocalRecord(transaction, reference))?.values[field.key] ?? null;
   await editRecord(transaction, reference, { field, baseValue, localValue: null });

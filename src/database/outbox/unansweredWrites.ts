@@ -1,5 +1,6 @@
 import type { FieldValue } from '../../domain/field';
-import type { FieldEdit } from '../../domain/outbox';
+import { areValuesEquivalent } from '../../domain/merge/areValuesEquivalent';
+import { isSameEntity, type FieldEdit } from '../../domain/outbox';
 import type { Database } from '../Database';
 import { decodeJson, encodeJson } from '../tables/columnTypes';
 
@@ -19,6 +20,14 @@ export async function listUnansweredWrites(database: Database): Promise<Unanswer
     attemptedValues: decodeJson(attemptedValues),
     confirmedValue: decodeJson(confirmedValue),
   }));
+}
+
+/** Whether this phone sent `value` for the field of `edit` and got no response. */
+export async function isUnansweredValue(database: Database, edit: FieldEdit, value: FieldValue): Promise<boolean> {
+  return (await listUnansweredWrites(database))
+    .filter((writes) => isSameEntity(writes, edit) && writes.field.key === edit.field.key)
+    .flatMap(({ attemptedValues }) => attemptedValues)
+    .some((attemptedValue) => areValuesEquivalent(edit.field, attemptedValue, value));
 }
 
 /** Deletes the unanswered writes of one field and returns their values. */
