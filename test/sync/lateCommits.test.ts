@@ -1,6 +1,8 @@
-import { COLLEAGUE_USER_ID } from '../../dev/odoo-server/accounts';
+import { COLLEAGUE_USER_ID, TECHNICIAN_USER_ID } from '../../dev/odoo-server/accounts';
 import { correctTimeEntry } from '../../src/actions/correctTimeEntry';
 import { deleteTimeEntry } from '../../src/actions/deleteTimeEntry';
+import { discardOperation } from '../../src/actions/discardOperation';
+import { unlockWorksheet } from '../../src/actions/unlockWorksheet';
 import { listConflicts } from '../../src/database/outbox/fieldEdits';
 import { listTimeEntries } from '../../src/database/timeEntries';
 import { createInspectionContext, isCreateRequest, isUpdateRequest } from '../support/createInspectionContext';
@@ -133,4 +135,47 @@ test('a late write to the answers of a replaced template raises a conflict too',
   await phone.runSync();
 
   expect(await listConflicts(context.database)).toMatchObject([{ localValue: 'newer' }]);
+});
+
+test('a late Properties write that clears the answer to a newer field raises a conflict', async () => {
+  const phone = await createInspectionContext({ variant: 'planning' });
+  await phone.saveValue('x_model', 'CL42');
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  phone.office.addTemplateField(phone.templateId, { name: 'x_fuel', label: 'Fuel', type: 'char' });
+  await phone.runSync();
+  await phone.saveValue('x_fuel', 'Gas');
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(await listConflicts(phone.context.database)).toMatchObject([{ localValue: 'Gas' }]);
+});
+
+test('unlocking keeps the conflict with a withdrawn signature that committed late', async () => {
+  const phone = await createInspectionContext();
+  const { context, taskId } = phone;
+  await phone.signTask();
+  const commitRequest = await syncWithDelayedRequest(phone, isUpdateRequest);
+  await discardOperation(context, { entityType: 'task', entityId: taskId, taskId });
+  await commitRequest();
+  await phone.runSync();
+  await phone.signTask();
+
+  await unlockWorksheet(context, taskId);
+
+  expect(await listConflicts(context.database)).toMatchObject([{ field: { key: 'signature' }, localValue: null }]);
+});
+
+test("a create that is rejected after an unanswered attempt does not hide the office's entries", async () => {
+  const phone = await createInspectionContext();
+  const { context, network, office, recordId, taskId } = phone;
+  await phone.logHours(2);
+  await syncWithDelayedRequest(phone, isCreateRequest);
+  network.denyAccess(isCreateRequest);
+  office.createRecord('account.analytic.line', { task_id: recordId, user_id: TECHNICIAN_USER_ID, unit_amount: 3 });
+
+  await phone.runSync();
+
+  expect(await listTimeEntries(context.database, taskId)).toMatchObject([{ hours: 2 }, { hours: 3 }]);
 });

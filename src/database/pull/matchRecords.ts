@@ -29,10 +29,12 @@ export async function matchRecords<Stored extends TaskRecord, Pulled extends Ser
       operation.entityType === entityType ? [[operation.entityId, operation]] : [],
     ),
   );
-  // After a create without a response, an unknown record of that task may be our own.
+  // After a create without a response, an unknown record of that task may be our own. The pull has looked up
+  // the rejected ones, which could otherwise hide a colleague's records for good.
   const unconfirmedTaskIds = new Set(
     storedRecords
       .filter(({ id, serverId }) => serverId === null && (operations.get(id)?.attemptCount ?? 0) > 0)
+      .filter(({ id }) => !operations.get(id)?.rejection)
       .map(({ taskId }) => taskId),
   );
   const storedByKey = new Map(storedRecords.map((stored) => [getKey(stored), stored]));

@@ -6,8 +6,10 @@ import { replaceDocuments } from '../../database/pull/pulledDocuments';
 import { replaceMessages } from '../../database/pull/pulledMessages';
 import { replaceTimeEntries } from '../../database/pull/pulledTimeEntries';
 import type { Task, TaskId } from '../../domain/task';
+import type { ServerTimeEntry } from '../../odoo/OdooGateway';
 import { settleAll } from '../settleAll';
 import type { SyncRun } from '../SyncRun';
+import { identifyRejectedCreates } from './identifyRejectedCreates';
 import { ignoreRejection } from './ignoreRejection';
 
 /** Bounds the size of a response and of its transaction. */
@@ -19,7 +21,9 @@ export async function pullActivity(run: SyncRun, tasks: Task[]): Promise<void> {
   await settleAll(chunk(taskIds, TASKS_PER_REQUEST).map((batch) => pullActivityBatch(run, batch)));
 }
 
-async function pullActivityBatch({ crypto, database, gateway }: SyncRun, taskIds: TaskId[]): Promise<void> {
+async function pullActivityBatch(run: SyncRun, taskIds: TaskId[]): Promise<void> {
+  const { crypto, database, gateway } = run;
+
   async function storeListing<Item>(
     listing: Promise<Item[]>,
     storeItems: (transaction: Database, items: Item[]) => Promise<void>,
@@ -32,11 +36,15 @@ async function pullActivityBatch({ crypto, database, gateway }: SyncRun, taskIds
     });
   }
 
+  async function listTimeEntries(): Promise<ServerTimeEntry[]> {
+    const entries = await gateway.listTimeEntries(taskIds);
+    await identifyRejectedCreates(run, 'timeEntry', taskIds);
+    return entries;
+  }
+
   await settleAll([
     storeListing(gateway.listDocuments(taskIds), (transaction, items) => replaceDocuments(transaction, taskIds, items)),
     storeListing(gateway.listMessages(taskIds), (transaction, items) => replaceMessages(transaction, taskIds, items)),
-    storeListing(gateway.listTimeEntries(taskIds), (transaction, items) =>
-      replaceTimeEntries(transaction, crypto, taskIds, items),
-    ),
+    storeListing(listTimeEntries(), (transaction, items) => replaceTimeEntries(transaction, crypto, taskIds, items)),
   ]);
 }

@@ -10,6 +10,7 @@ import { listTemplateFields, type WorksheetTemplate } from '../../domain/workshe
 import { getWorksheetId } from '../../domain/worksheet/worksheet';
 import { settleAll } from '../settleAll';
 import type { SyncRun } from '../SyncRun';
+import { identifyRejectedCreates } from './identifyRejectedCreates';
 import { ignoreRejection } from './ignoreRejection';
 import { pullChoices } from './pullChoices';
 import { pullNewTemplates } from './pullTemplates';
@@ -60,6 +61,7 @@ async function pullAnswers(
   );
 
   const tableKeys = listTemplateFields(template).flatMap(({ key, type }) => (type === 'one2many' ? key : []));
+  if (tableKeys.length > 0) await identifyRejectedCreates(run, 'worksheetRow', taskIds);
   const listing = { templateId: template.id, taskIds, tableKeys, worksheets };
   await run.database.transaction().execute(async (transaction) => {
     await replaceWorksheets(transaction, listing);
