@@ -11,7 +11,9 @@ function findRereadTime({ requests }: ReferenceModel, write: LoggedRequest): Seq
     if (!isCandidate || !(response?.handledAt < write.sentAt)) return false;
     const { result } = JSON.parse(response.text);
     const isSameOrder = JSON.parse(init.body).params.kwargs.context.fsm_task_id === kwargs.context.fsm_task_id;
-    return isSameOrder && [result?.records ?? result].flat().some((record) => record?.id === args[0][0]);
+    const record = [result?.records ?? result].flat().find((candidate) => candidate?.id === args[0][0]);
+    // A search that returns only ids reads no value.
+    return isSameOrder && Object.keys(record ?? {}).length > 1;
   });
   return reread?.response.handledAt;
 }
