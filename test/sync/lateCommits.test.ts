@@ -44,6 +44,26 @@ test('a create that commits after the deletion of its record is deleted again', 
   expect(await listTimeEntries(phone.context.database, phone.taskId)).toEqual([]);
 });
 
+test('a replay of a create that was answered but not acknowledged cannot bring a deleted record back', async () => {
+  const phone = await createInspectionContext();
+  const { database, sqliteConnection } = phone.context;
+  await phone.logHours(2);
+  await sqliteConnection.executeStatement(
+    "CREATE TRIGGER failAcknowledgement BEFORE DELETE ON outboxOperation BEGIN SELECT raise(ABORT, 'disk full'); END",
+    [],
+  );
+  await expect(phone.runSync()).rejects.toThrow('disk full');
+  await sqliteConnection.executeStatement('DROP TRIGGER failAcknowledgement', []);
+  const commitRequest = await syncWithDelayedRequest(phone, isCreateRequest);
+  await deleteTimeEntry(phone.context, (await listTimeEntries(database, phone.taskId))[0]);
+  await phone.runSync();
+  await commitRequest();
+
+  await phone.runSync();
+
+  expect(phone.office.listTimeEntries(phone.recordId)).toEqual([]);
+});
+
 test('a write that commits over a newer one raises a conflict that holds the newer value', async () => {
   const phone = await createInspectionContext();
   await phone.saveValue('x_model', 'older');

@@ -1,8 +1,7 @@
-import { findLocalRecord } from '../../database/outbox/localRecords';
+import { findLocalRecord, setServerId } from '../../database/outbox/localRecords';
 import { listOperations } from '../../database/outbox/operations';
 import { hasEntityType, type CreatedEntityType } from '../../domain/outbox';
 import type { TaskId } from '../../domain/task';
-import { storeServerId } from '../push/pushCreates';
 import type { SyncContext } from '../SyncContext';
 
 /**
@@ -20,6 +19,6 @@ export async function identifyRejectedCreates(
   for (const operation of operations) {
     if ((await findLocalRecord(database, operation))?.serverId !== null) continue;
     const record = await gateway.findCreatedRecord(operation.entityId);
-    if (record) await storeServerId(database, operation, record.serverId);
+    if (record) await setServerId(database, operation, record.serverId);
   }
 }

@@ -63,15 +63,9 @@ export async function sendCreates(
   await run.database.transaction().execute(async (transaction) => {
     for (const operation of operations) {
       const serverId = serverIdsByEntityId.get(operation.entityId);
-      if (serverId !== undefined) await storeServerId(transaction, operation, serverId);
+      if (serverId !== undefined) await setServerId(transaction, operation, serverId);
     }
   });
-}
-
-/** `operation` is as it was before the successful attempt, so its `attemptCount` counts the unanswered ones. */
-export async function storeServerId(database: Database, operation: CreateOperation, serverId: number): Promise<void> {
-  if (operation.attemptCount > 0) await insertUnansweredCreate(database, operation);
-  await setServerId(database, operation, serverId);
 }
 
 /** Ends the creates. A replay ignores new values, so a record that was edited after an attempt continues as an update. */
@@ -93,6 +87,8 @@ async function startAttempts(run: PushRun, transaction: Database, operations: Cr
     const task = run.serverTasks.get(operation.taskId);
     if (!task || (await findOperation(transaction, operation))?.operationType !== 'create') continue;
 
+    // Of two requests for one record, either can commit after the other has been confirmed.
+    if (operation.attemptCount > 0) await insertUnansweredCreate(transaction, operation);
     await incrementAttemptCount(transaction, operation.id);
     for (const edit of await listFieldEdits(transaction, operation)) {
       await storeFieldEdit(transaction, addAttemptedValue(edit));

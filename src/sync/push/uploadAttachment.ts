@@ -6,7 +6,7 @@ import { RECORD_FIELDS } from '../../domain/recordFields';
 import { getFilePath, type StoredFile } from '../../domain/storedFile';
 import { RejectedError } from '../../odoo/OdooError';
 import { hasUnseenChange } from './hasUnseenChange';
-import { acknowledgeCreates, sendCreates, storeServerId } from './pushCreates';
+import { acknowledgeCreates, sendCreates } from './pushCreates';
 import type { PushRun } from './PushRun';
 
 /** Gives the attachment its `serverId`. After a lost response it looks the record up before it sends the file again. */
@@ -16,7 +16,7 @@ export async function uploadAttachment(run: PushRun, operation: OutboxOperation<
   if (!attachment || attachment.serverId !== null) return;
 
   const earlierUpload = operation.attemptCount > 0 ? await gateway.findCreatedRecord(operation.entityId) : null;
-  if (earlierUpload) return storeServerId(database, operation, earlierUpload.serverId);
+  if (earlierUpload) return setServerId(database, operation, earlierUpload.serverId);
 
   const filePath = getFilePath(operation.taskId, attachment.values.file as StoredFile);
   if (!(await fileStore.hasFile(filePath))) throw new RejectedError({ reason: 'fileMissing' });
