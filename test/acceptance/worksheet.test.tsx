@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { signWorksheet } from '../../src/actions/signWorksheet';
 import { addWorksheetTask } from '../support/addWorksheetTask';
 import { createTestContext } from '../support/createTestContext';
-import { launchApp } from '../support/renderApp';
+import { launchApp, renderApp } from '../support/renderApp';
 import { setTimeZone } from '../support/setTimeZone';
 import { enterText, openTask, openTool, pressButton } from '../support/userActions';
 
@@ -237,9 +237,10 @@ describe('without a form', () => {
   });
 
   test('a template that cannot be parsed offers a note', async () => {
-    const { office, runSync, templateId } = await renderTask([SERIAL]);
-    office.setTemplateArch(templateId, `<form>${'<div>'.repeat(500)}${'</div>'.repeat(500)}</form>`);
-    await runSync();
+    const { office, addTask } = await renderApp();
+    const arch = `<form>${'<div>'.repeat(500)}${'</div>'.repeat(500)}</form>`;
+    await addTask({ name: 'Boiler service', templateId: office.createTemplate({ name: 'Nested', fields: [], arch }) });
+    await openTask('Boiler service');
 
     await openTool('Job sheet');
 
