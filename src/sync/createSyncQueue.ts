@@ -75,6 +75,8 @@ export function createSyncQueue(services: SyncServices): SyncQueue {
       return expectedInterruption ?? { reason: 'failed', message: null };
     });
     crashReporter.setSyncStage(null);
+    // Expo's AbortSignal.any leaves a listener on the signal for each request, so an idle queue drops the signal.
+    if (!queuedRun) controller = new AbortController();
     return updateStatus({ isRunning: false, interruption });
   }
 
