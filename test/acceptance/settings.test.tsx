@@ -25,7 +25,7 @@ test('settings show the account, the cache size and the version', async () => {
 
   await pressButton('Settings');
 
-  expect(await screen.findByText(/^\d+ kB$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^[1-9][\d.,]* [kM]B$/)).toBeOnTheScreen();
   expect(screen.getByText('demo.odoo.example')).toBeOnTheScreen();
   expect(screen.getByText('1.2.3')).toBeOnTheScreen();
 });
