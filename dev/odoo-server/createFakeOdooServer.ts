@@ -49,7 +49,7 @@ export interface FakeOdooServer {
   handleRequest(request: HttpRequest): HttpResponse;
   expireSessions(): void;
   getTotpCode(userId: number): string;
-  /** Replaces the `task` variant, whose jobs stay as plain project tasks. `office` then works on the new model. */
+  /** Replaces the `task` variant, whose records stay as plain project tasks. `office` then works on the new model. */
   upgradeTo(variant: 'oca' | 'planning'): void;
 }
 

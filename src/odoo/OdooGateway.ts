@@ -50,7 +50,7 @@ export interface Page<Item> {
 /** Supplies the answers without which the server creates no worksheet. It is called just before they are sent. */
 export type GetInitialAnswers = (fieldKeys: string[]) => Promise<FieldValues>;
 
-/** What differs between Odoo's job models. It throws `RangeError` for a `TaskId` of another model. */
+/** What differs between Odoo's task models. It throws `RangeError` for a `TaskId` of another model. */
 export interface FieldServiceAdapter {
   /** Lists, completely, the user's tasks that overlap `window`, and the open ones that are older or have no date. */
   listTasks(window: TimeRange): Promise<TaskListing>;

@@ -3,5 +3,5 @@ import { ocaDefinition } from './oca/ocaDefinition';
 import { planningDefinition } from './planning/planningDefinition';
 import { projectTaskDefinition } from './projectTask/projectTaskDefinition';
 
-/** The supported job models, in order of preference. */
+/** The supported task models, in order of preference. */
 export const ADAPTER_DEFINITIONS: AdapterDefinition[] = [projectTaskDefinition, planningDefinition, ocaDefinition];

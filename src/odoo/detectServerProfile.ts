@@ -32,7 +32,7 @@ export async function detectServerProfile(client: OdooClient, userId: number): P
     };
   });
 
-  // With several Field Service modules installed, the one that holds the user's jobs is in use.
+  // With several Field Service modules installed, the one that holds the user's tasks is in use.
   if (candidates.length > 1) {
     for (const { profile, domain } of candidates) {
       const taskCount = await catchExceptions(
@@ -45,7 +45,7 @@ export async function detectServerProfile(client: OdooClient, userId: number): P
   return candidates[0]?.profile ?? null;
 }
 
-/** Probes an adapter's other models only when its job model has any of the probed fields. */
+/** Probes an adapter's other models only when its task model has any of the probed fields. */
 async function probeAdapterModels(
   client: OdooClient,
   { taskModel, probedFields }: AdapterDefinition,

@@ -1,7 +1,7 @@
 import { parseTaskId, type TaskId } from '../domain/task';
 import type { GatewayContext } from './GatewayContext';
 
-/** Returns the task's id in the server's job model. After an upgrade, an old id would name an unrelated record. */
+/** Returns the task's id in the server's task model. After an upgrade, an old id would name an unrelated record. */
 export function getTaskRecordId({ account }: GatewayContext, taskId: TaskId): number {
   const { taskModel } = account.serverProfile;
   const { model, recordId } = parseTaskId(taskId);

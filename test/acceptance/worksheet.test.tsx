@@ -131,7 +131,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('A-1');
   });
 
-  test('a signed sheet has no input', async () => {
+  test('a signed worksheet has no input', async () => {
     const { context, taskId } = await renderWorksheet([SERIAL]);
 
     await act(() => signWorksheet(context, { taskId, signerName: 'Sample Signer', pngBytes: Uint8Array.of(1) }));
@@ -195,7 +195,7 @@ describe('inputs', () => {
   });
 });
 
-test('in a 300-field sheet a keystroke renders only its field and the one that depends on it', async () => {
+test('in a 300-field worksheet a keystroke renders only its field and the one that depends on it', async () => {
   const fields = range(300).map((index) => ({ name: `x_value_${index}`, label: `Value ${index}`, type: 'char' }));
   fields[200].attributes = { required: 'x_value_7' };
   await renderWorksheet(fields);
@@ -210,7 +210,7 @@ test('in a 300-field sheet a keystroke renders only its field and the one that d
   expect(changedProps.map((props) => props['aria-label'])).toEqual(['Value 7', 'Value 200']);
 });
 
-test('the sheet of a task that is marked done has no input', async () => {
+test('the worksheet of a task that is marked done has no input', async () => {
   const { setConnectionType } = await renderTask([SERIAL]);
   await setConnectionType('none');
   await pressButton('Mark done');

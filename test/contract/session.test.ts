@@ -42,7 +42,7 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     });
   });
 
-  test('the probe finds the job model', async () => {
+  test('the probe finds the task model', async () => {
     const { client, credentials, userId } = await setUpClient();
     await authenticate(client, credentials);
 
@@ -58,7 +58,7 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     await expect(detectServerProfile(client, userId)).rejects.toThrow(AuthenticationRequiredError);
   });
 
-  test('an id of another job model is never sent', async () => {
+  test('an id of another task model is never sent', async () => {
     const { gateway, recordId } = await setUpGateway(fixture);
 
     await expect(gateway.readTasks([`other.model,${recordId}`])).rejects.toThrow(RangeError);

@@ -1,7 +1,7 @@
 import type { Environment } from '../orm/Environment';
 import type { StoredRecord, Values } from '../orm/Model';
 
-/** What a dispatcher sets on a job. Times are in milliseconds since the epoch, and `null` is empty. */
+/** What a dispatcher sets on a task. Times are in milliseconds since the epoch, and `null` is empty. */
 export interface TaskValues {
   name: string;
   customerId: number | null;
@@ -47,9 +47,9 @@ export interface EquipmentValues {
 /** One of Odoo's Field Service modules, and how the office works in it. */
 export interface FieldServiceVariant {
   taskModel: string;
-  /** The many2one from a timesheet line to its job, or `null` where the app writes no timesheets. */
+  /** The many2one from a timesheet line to its task, or `null` where the app writes no timesheets. */
   timesheetTaskField: string | null;
-  /** The write that archives a job, or the nearest that its model has. */
+  /** The write that archives a task, or the nearest that its model has. */
   archivalValues: Values;
   install(environment: Environment): void;
   /** A value that is `undefined` stays `undefined`, which a write ignores. */

@@ -8,7 +8,7 @@ export function createTemplateField(attributes: FieldDefinition & Partial<Templa
   return { required: false, invisible: false, readonly: false, isWritable: true, defaultValue: null, ...attributes };
 }
 
-/** Returns a template whose answers are stored on the job itself. Its version is the hash of `layout`. */
+/** Returns a template whose answers are stored on the task itself. Its version is the hash of `layout`. */
 export async function createTemplate(
   context: GatewayContext,
   { id, name }: Pick<WorksheetTemplate, 'id' | 'name'>,

@@ -26,7 +26,7 @@ function parseTimeNote(text: unknown): TimeEntryValues | null {
   return date ? decodeTimesheet({ date, unit_amount: Number(hours), name }) : null;
 }
 
-/** Stores each time entry as an internal note, for a job that cannot take a timesheet line. */
+/** Stores each time entry as an internal note, for a task that cannot take a timesheet line. */
 export function createTimeNoteCollection(context: GatewayContext): RecordCollection {
   const notes = createNoteCollection(context);
   return {

@@ -44,7 +44,7 @@ function getTimesheetDomain(context: GatewayContext, taskField: string, taskIds:
   ];
 }
 
-/** `taskField` is the timesheet's many2one to the job model. */
+/** `taskField` is the timesheet's many2one to the task model. */
 export function createTimesheetCollection(context: GatewayContext, taskField: string): RecordCollection {
   return createRecordCollection(context.client, {
     model: MODEL,

@@ -12,7 +12,7 @@ import { completeTask, getAssignmentDomain, listTasks, openTask, ORDER_MODEL, re
 import { findCancelledStageId, listStages } from './stages';
 import { createTimeEntryCollection, listTimeEntries, TIMESHEET_ORDER_FIELD } from './timeEntries';
 
-/** OCA's `fieldservice` 17.0 to 19.0, where a job is an `fsm.order`. Each of its companion modules is optional. */
+/** OCA's `fieldservice` 17.0 to 19.0, where a task is an `fsm.order`. Each of its companion modules is optional. */
 export const ocaDefinition: AdapterDefinition = {
   taskModel: ORDER_MODEL,
   probedFields: {

@@ -10,10 +10,10 @@ function detectWithStates(states: string[]) {
   });
 }
 
-test.each(['completed', '4_completed'])('shifts with the state %s are Field Service jobs', (state) => {
+test.each(['completed', '4_completed'])('shifts with the state %s are Field Service tasks', (state) => {
   expect(detectWithStates(['published', state])).not.toBeNull();
 });
 
-test('shifts that cannot be completed are not Field Service jobs', () => {
+test('shifts that cannot be completed are not Field Service tasks', () => {
   expect(detectWithStates(['draft', 'published'])).toBeNull();
 });

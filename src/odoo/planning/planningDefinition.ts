@@ -16,7 +16,7 @@ const WORKSHEET_STORAGE = {
   propertiesField: 'worksheet_properties',
 };
 
-/** Odoo Enterprise Field Service from saas-19.2, where a job is a Planning shift that has a customer. */
+/** Odoo Enterprise Field Service from saas-19.2, where a task is a Planning shift that has a customer. */
 export const planningDefinition: AdapterDefinition = {
   taskModel: SHIFT_MODEL,
   probedFields: {

@@ -18,11 +18,11 @@ import type { UpdatableRecord } from '../ServerRecord';
 import { parsePropertyDefinitions } from './parsePropertyDefinitions';
 import { decodePropertyValue, decodeSignature, encodePropertyValue } from './propertyValues';
 
-/** Where a job model keeps its Properties field and that field's definition. */
+/** Where a task model keeps its Properties field and that field's definition. */
 export interface PropertyStorage {
   templateModel: string;
   definitionField: string;
-  /** The job's many2one to `templateModel`. */
+  /** The task's many2one to `templateModel`. */
   templateField: string;
   propertiesField: string;
 }
@@ -32,7 +32,7 @@ type StorageContext = GatewayContext & PropertyStorage;
 /** Keeps these ids apart from those of the form view templates that the server had before an upgrade. */
 const TEMPLATE_ID_PREFIX = 'properties,';
 
-/** Each item is a definition, with a `value` when the job has one. */
+/** Each item is a definition, with a `value` when the task has one. */
 const propertiesSchema = z.array(z.looseObject({ name: z.string(), value: z.unknown().optional() }));
 
 export function createPropertyTemplateId(recordId: number): string {

@@ -19,7 +19,7 @@ import {
 } from './tasks';
 import { listWorksheets, openWorksheet } from './worksheets';
 
-/** Odoo Enterprise Field Service up to saas-19.1, where a job is a `project.task` with `is_fsm`. */
+/** Odoo Enterprise Field Service up to saas-19.1, where a task is a `project.task` with `is_fsm`. */
 export const projectTaskDefinition: AdapterDefinition = {
   taskModel: TASK_MODEL,
 

@@ -14,14 +14,14 @@ export interface TaskValues {
 
 /** A worksheet with one text field. */
 export interface TextTemplate {
-  /** Absent when every job of the model has that field. */
+  /** Absent when every task of the model has that field. */
   templateId?: number;
   fieldKey: string;
   /** Lists the field's value in each answer record of a task. */
   listAnswers(recordId: number): Promise<unknown[]>;
 }
 
-/** How the office works with one job model. Every method acts as the administrator. */
+/** How the office works with one task model. Every method acts as the administrator. */
 export interface AdapterFixture {
   /** The value of `ODOO_ADAPTER`, and the directory of the tests that only this adapter has. */
   name: NonNullable<FakeOdooOptions['variant']>;

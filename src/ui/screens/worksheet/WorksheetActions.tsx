@@ -9,7 +9,7 @@ import { Readout } from '../../components/Readout';
 import { Row } from '../../components/Row';
 import { useHasLargeText } from '../../theme/theme';
 
-/** A sheet with fewer questions fits on one screen, and shows no progress. */
+/** A worksheet with fewer questions fits on one screen, and shows no progress. */
 const MIN_QUESTION_COUNT = 5;
 
 interface WorksheetActionsProps {

@@ -27,7 +27,7 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     const phone = await connectPhone(office);
 
     /** Assigns a task, does all of its work on the phone without a sync, and returns its record id. */
-    async function performJob() {
+    async function performTask() {
       const { context, clock } = phone;
       const { recordId, taskId } = await office.createTask({ templateId });
       phone.network.reset();
@@ -57,21 +57,21 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
       };
     }
 
-    return { phone, performJob, readResult };
+    return { phone, performTask, readResult };
   }
 
-  test('3: a job done offline is in Odoo after one sync', async () => {
-    const { phone, performJob, readResult } = await setUpOffice();
-    const recordId = await performJob();
+  test('3: a task done offline is in Odoo after one sync', async () => {
+    const { phone, performTask, readResult } = await setUpOffice();
+    const recordId = await performTask();
 
     await phone.runSync();
 
     expect(await readResult(recordId)).toEqual(expectedResult);
   });
 
-  test('3: a job arrives exactly once when every fifth response is lost', async () => {
-    const { phone, performJob, readResult } = await setUpOffice();
-    const recordId = await performJob();
+  test('3: a task arrives exactly once when every fifth response is lost', async () => {
+    const { phone, performTask, readResult } = await setUpOffice();
+    const recordId = await performTask();
     phone.network.loseResponses(({ index }) => index % 5 === 4);
 
     await syncUntilOutboxIsEmpty(phone);
@@ -79,15 +79,15 @@ describe.each(FIXTURES)('$name adapter', (fixture) => {
     expect(await readResult(recordId)).toEqual(expectedResult);
   });
 
-  test('a job arrives exactly once whichever response of its sync is lost', async () => {
-    const { phone, performJob, readResult } = await setUpOffice();
-    await performJob();
+  test('a task arrives exactly once whichever response of its sync is lost', async () => {
+    const { phone, performTask, readResult } = await setUpOffice();
+    await performTask();
     await phone.runSync();
     const requestCount = phone.network.requests.length;
     expect(requestCount).toBeGreaterThan(10);
 
     for (let lostIndex = 0; lostIndex < requestCount; lostIndex += 1) {
-      const recordId = await performJob();
+      const recordId = await performTask();
       phone.network.loseResponses(({ index }) => index === lostIndex);
 
       await syncUntilOutboxIsEmpty(phone);
