@@ -5,7 +5,7 @@ import type { PartLine, PartLineValues } from '../domain/partLine';
 import type { TaskId } from '../domain/task';
 import type { Database, Tables } from './Database';
 import { listNotes } from './notes';
-import { acknowledgeOperation, enqueueOperation, findOperation } from './outbox/operations';
+import { deleteOperation, enqueueOperation } from './outbox/operations';
 import { addSyncStates, type WithSyncState } from './outbox/syncStates';
 import { decodeJson, encodeJson } from './tables/columnTypes';
 
@@ -121,9 +121,4 @@ export async function discardPartLineChange(transaction: Database, operation: Ou
     : { kind: 'part', quantity: orderedQuantity, route: 'salesOrder' };
   await updatePartLine(transaction, id, { ...pushedValues, ...orderedValues });
   await deleteOperation(transaction, operation);
-}
-
-async function deleteOperation(transaction: Database, reference: EntityReference): Promise<void> {
-  const operation = await findOperation(transaction, reference);
-  if (operation) await acknowledgeOperation(transaction, operation);
 }

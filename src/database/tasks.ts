@@ -1,5 +1,5 @@
 import type { Customer } from '../domain/customer';
-import type { Task, TaskId } from '../domain/task';
+import type { Task, TaskId, TaskStatus } from '../domain/task';
 import type { Database } from './Database';
 import { decodeJson } from './tables/columnTypes';
 import type { CustomerRow, TaskRow } from './tables/pulledTables';
@@ -29,11 +29,6 @@ export async function findCustomer(database: Database, customerId: number | null
   return row ? decodeCustomer(row) : null;
 }
 
-/** Stores what a push has learned about a task, ahead of the next pull. */
-export async function updateTaskState(
-  database: Database,
-  taskId: TaskId,
-  state: Partial<Pick<Task, 'status' | 'removalReason' | 'templateId'>>,
-): Promise<void> {
-  await database.updateTable('task').set(state).where('id', '=', taskId).execute();
+export async function setTaskStatus(database: Database, taskId: TaskId, status: TaskStatus): Promise<void> {
+  await database.updateTable('task').set({ status }).where('id', '=', taskId).execute();
 }

@@ -5,6 +5,7 @@ import type { CreatedEntityType, EditableEntityType, EntityReference } from '../
 import { RECORD_FIELDS } from '../../domain/recordFields';
 import type { SqliteValue } from '../../platform/SqliteConnection';
 import type { Database } from '../Database';
+import { deleteOperation } from './operations';
 
 // An entity type is also the name of its table. A worksheet and its rows keep their fields in one JSON column.
 // The other tables have one column for each of their RECORD_FIELDS.
@@ -84,12 +85,8 @@ export async function setServerId(
 /** Deletes the row and its outbox operation. A deletion that has to reach the server goes through `deleteRecord`. */
 export async function deleteLocalRecord(
   transaction: Database,
-  { entityType, entityId }: EntityReference<CreatedEntityType>,
+  reference: EntityReference<CreatedEntityType>,
 ): Promise<void> {
-  await transaction
-    .deleteFrom('outboxOperation')
-    .where('entityType', '=', entityType)
-    .where('entityId', '=', entityId)
-    .execute();
-  await transaction.deleteFrom(entityType).where('id', '=', entityId).execute();
+  await deleteOperation(transaction, reference);
+  await transaction.deleteFrom(reference.entityType).where('id', '=', reference.entityId).execute();
 }

@@ -84,6 +84,15 @@ export async function acknowledgeOperation(database: Database, { id, revision }:
   await database.deleteFrom('outboxOperation').where('id', '=', id).where('revision', '=', revision).execute();
 }
 
+/** Deletes the operation of a record with its field edits, whatever its revision. */
+export async function deleteOperation(transaction: Database, { entityType, entityId }: EntityReference): Promise<void> {
+  await transaction
+    .deleteFrom('outboxOperation')
+    .where('entityType', '=', entityType)
+    .where('entityId', '=', entityId)
+    .execute();
+}
+
 /** Does nothing if the record was edited since `operation` was read: the server may accept the new revision. */
 export async function rejectOperation(
   database: Database,

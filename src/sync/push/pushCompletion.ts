@@ -1,7 +1,7 @@
 import type { Database } from '../../database/Database';
 import { listUnblockedOperations } from '../../database/outbox/listUnblockedOperations';
 import { acknowledgeOperation, incrementAttemptCount } from '../../database/outbox/operations';
-import { updateTaskState } from '../../database/tasks';
+import { setTaskStatus } from '../../database/tasks';
 import { listTimeEntries } from '../../database/timeEntries';
 import type { OutboxOperation } from '../../domain/outbox';
 import { RejectedError } from '../../odoo/OdooError';
@@ -27,7 +27,7 @@ export async function pushCompletion(context: SyncContext, operation: OutboxOper
   }
 
   await database.transaction().execute(async (transaction) => {
-    await updateTaskState(transaction, task.id, { status: 'done' });
+    await setTaskStatus(transaction, task.id, 'done');
     await acknowledgeOperation(transaction, operation);
   });
 }
